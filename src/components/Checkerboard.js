@@ -1,0 +1,8 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+import squares from '../../assets/checkerboard.png';
+
+/** Fills its parent, to show what is transparent. */
+export default function Checkerboard() {
+    return <Image source={squares} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />;
+}
