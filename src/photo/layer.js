@@ -14,11 +14,15 @@ export function newPhotoLayer({ sourceUri, width, height }) {
         sourceUri,
         processedUri: null,
         maskUri: null,
+        maskRegion: null,
         crop: { x: 0, y: 0, w: width, h: height, rotation: 0 },
+        cropRatio: null,
         shapeId: null,
         lassoPath: null,
         backgroundRemoved: false,
         faceIndex: null,
+        facePadding: 0.25,
+        faceLevelled: false,
         outlineWidth: 0,
         outlineColor: '#FFFFFF',
         featherRadius: 0,
@@ -27,3 +31,6 @@ export function newPhotoLayer({ sourceUri, width, height }) {
         transform: UNMOVED,
     };
 }
+
+export const filesOfLayer = (layer) =>
+    [layer.sourceUri, layer.maskUri, layer.processedUri].filter(Boolean);

@@ -1,0 +1,63 @@
+// Skia's own numbering. Domain code cannot import it from the package.
+export const BLEND = { dstIn: 6, dstOut: 8, plus: 12 };
+export const TILE = { clamp: 0, decal: 3 };
+export const LINEAR = 1;
+export const MIPMAP = { none: 0, nearest: 1 };
+export const INTERSECT = 1;
+export const STROKE = 1;
+export const ROUND_JOIN = 1;
+
+/** Runs `work(own)`, then disposes of every Skia object that it passed through `own`. */
+export function scoped(work) {
+    const owned = [];
+    const own = (object) => {
+        owned.push(object);
+        return object;
+    };
+    try {
+        return work(own);
+    } finally {
+        owned.forEach((object) => object.dispose());
+    }
+}
+
+/** A new image, drawn on the CPU by `draw(canvas, own)`. The caller disposes of it. */
+export function drawnImage(Skia, { width, height }, draw) {
+    return scoped((own) => {
+        const surface = own(Skia.Surface.Make(width, height));
+        draw(surface.getCanvas(), own);
+        return surface.makeImageSnapshot();
+    });
+}
+
+export const sizeOf = (image) => ({ width: image.width(), height: image.height() });
+
+/** Whole pixels in the proportions of `size`, with `side` on the longer side. */
+export function sizeWithin({ width, height }, side) {
+    const scale = side / Math.max(width, height);
+    return {
+        width: Math.max(1, Math.round(width * scale)),
+        height: Math.max(1, Math.round(height * scale)),
+    };
+}
+
+/** Draws `image` smoothly over `box`, with crisp sides. */
+export function drawStretched(canvas, image, { x = 0, y = 0, width, height }, paint = null) {
+    canvas.save();
+    canvas.translate(x, y);
+    canvas.scale(width / image.width(), height / image.height());
+    canvas.drawImageOptions(image, 0, 0, LINEAR, MIPMAP.nearest, paint);
+    canvas.restore();
+}
+
+export function matrixPaint(Skia, own, matrix) {
+    const paint = own(Skia.Paint());
+    paint.setColorFilter(own(Skia.ColorFilter.MakeMatrix(matrix)));
+    return paint;
+}
+
+/** A colour matrix that paints white, and stretches alpha from `low`–`high` to 0–1. */
+export function alphaStretch(low, high) {
+    const white = [0, 0, 0, 0, 1];
+    return [...white, ...white, ...white, 0, 0, 0, 1 / (high - low), -low / (high - low)];
+}
