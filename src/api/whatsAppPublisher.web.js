@@ -1,0 +1,7 @@
+const whatsAppPublisher = {
+    offersDownload: true,
+    keepsReading: false,
+    add: async () => ({ result: 'notInstalled', reason: null }),
+};
+
+export default whatsAppPublisher;
