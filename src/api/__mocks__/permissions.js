@@ -1,0 +1,7 @@
+/** Grants everything; `request.mockResolvedValueOnce('denied')` refuses. */
+const permissions = {
+    request: jest.fn(async () => 'granted'),
+    openSettings: jest.fn(async () => {}),
+};
+
+export default permissions;

@@ -1,0 +1,20 @@
+import {
+    requestCameraPermissionsAsync,
+    requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
+import { openSettings } from 'expo-linking';
+
+const REQUESTS = {
+    library: requestMediaLibraryPermissionsAsync,
+    camera: requestCameraPermissionsAsync,
+};
+
+// A browser's file chooser needs no permission, so there a request is always granted.
+const permissions = {
+    /** Asks for 'library' or 'camera' unless the system already has the user's answer. */
+    request: async (kind) => ((await REQUESTS[kind]()).granted ? 'granted' : 'denied'),
+
+    openSettings,
+};
+
+export default permissions;
