@@ -18,6 +18,7 @@ import {
 
 // A cut keeps the source's own detail between these sizes. So cutting a cut changes nothing.
 const CUT_SIDE = { min: 512, max: 768 };
+const ROUGH_SIDE = 256;
 const SURVEY_SIDE = 128;
 const CATMULL_ROM = [0, 0.5];
 // The model's doubt is a haze of background; this keeps a soft edge and drops the haze.
@@ -100,9 +101,9 @@ function subjectFrame(Skia, own, { crop, frame, clip, subject }) {
     return overlapOf(frame, withSoftEdge);
 }
 
-/** Draws the source on a canvas that counts in its pixels and enlarges them `scale` times. */
-export function drawSource(canvas, source, scale) {
-    if (scale > 1.2) canvas.drawImageCubic(source, 0, 0, ...CATMULL_ROM, null);
+/** Draws the source on a canvas that counts in its pixels. */
+export function drawSource(canvas, source, enlarged = false) {
+    if (enlarged) canvas.drawImageCubic(source, 0, 0, ...CATMULL_ROM, null);
     else canvas.drawImageOptions(source, 0, 0, LINEAR, MIPMAP.nearest, null);
 }
 
@@ -111,9 +112,10 @@ export const CUT_FIELDS = ['crop', 'backgroundRemoved', 'maskRegion', 'shapeId',
 
 /**
  * The pipeline's first half: crop, background mask, and shape or lasso, trimmed to what is left.
- * Returns a new `image`, and the `window` on the source that it shows, as a crop.
+ * Returns a new `image`, and the `window` on the source that it shows, as a crop. A `rough` cut
+ * is small and quick, to follow a finger.
  */
-export function cutPhoto(Skia, layer, { source, mask }) {
+export function cutPhoto(Skia, layer, { source, mask }, rough = false) {
     const { crop } = layer;
     return scoped((own) => {
         const clip = clipOf(Skia, own, layer);
@@ -130,16 +132,13 @@ export function cutPhoto(Skia, layer, { source, mask }) {
         }
 
         const span = Math.max(frame.w, frame.h);
-        const side = clamp(Math.round(span), CUT_SIDE.min, CUT_SIDE.max);
+        const side = rough ? ROUGH_SIDE : clamp(Math.round(span), CUT_SIDE.min, CUT_SIDE.max);
         const size = sizeWithin({ width: frame.w, height: frame.h }, side);
         const image = drawnImage(Skia, size, (canvas) => {
             enterFrame(canvas, size, frame, clip);
-            // A layer rounds colours as decoding a PNG does, so an exported cut comes back equal.
-            canvas.saveLayer();
             enterSource(canvas, crop);
-            drawSource(canvas, source, side / span);
+            drawSource(canvas, source, !rough && side > 1.2 * span);
             if (subject) canvas.drawPaint(subject);
-            canvas.restore();
         });
         return { image, window: partOfCrop(crop, frame) };
     });

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { filterMatrix } from './filters';
 import { polygonPath } from './geometry';
 import {
@@ -10,24 +11,22 @@ import {
     sizeOf,
     sizeWithin,
     STROKE,
-    TILE,
 } from './skia';
 
-// A fade is five equal steps, at these shares of its width, blurred into one slope. Unlike a
-// plain blur it then starts and ends where the number says, on thin parts and in corners too.
-const FADE_STEPS = [0.18, 0.34, 0.5, 0.66, 0.82];
-const FADE_BLUR = 0.075;
+const FADE_CELLS = 12;
 const SMALLEST_PHOTO = 8;
 
-/** Where the cut goes in the result. Only an outline, and its fade, need room round it. */
-function layOut({ outlineWidth, featherRadius }, cut, side) {
+/** The result's `size`, and the cut's `box` in it. Only an outline and its fade need room. */
+export function layOut({ outlineWidth, featherRadius }, cut, side) {
     const wanted = outlineWidth > 0 ? outlineWidth + featherRadius : 0;
-    const margin = Math.max(0, Math.min(wanted, Math.floor((side - SMALLEST_PHOTO) / 2)));
+    const margin = clamp(Math.floor((side - SMALLEST_PHOTO) / 2), 0, wanted);
+    const shrink = wanted > 0 ? margin / wanted : 1;
     const inner = sizeWithin(sizeOf(cut), side - 2 * margin);
     return {
-        box: { x: margin, y: margin, ...inner },
         size: { width: inner.width + 2 * margin, height: inner.height + 2 * margin },
-        shrink: wanted > 0 ? margin / wanted : 1,
+        box: { x: margin, y: margin, ...inner },
+        outline: outlineWidth * shrink,
+        feather: featherRadius * shrink,
     };
 }
 
@@ -38,66 +37,67 @@ function placedPath(Skia, silhouette, cut, box) {
     return Skia.Path.MakeFromSVGString(polygons.join(''));
 }
 
-/** A paint that covers all within `reach` of a path's line. */
-function bandPaint(Skia, own, color, reach) {
-    const paint = own(Skia.Paint());
-    paint.setColor(Skia.Color(color));
+/** Covers all that lies within `reach` of the path's line. */
+function drawBand(canvas, path, reach, paint) {
     paint.setStyle(STROKE);
     paint.setStrokeJoin(ROUND_JOIN);
     paint.setStrokeWidth(2 * reach);
-    return paint;
+    canvas.drawPath(path, paint);
 }
 
-/** Draws through `paint` an alpha that is full up to `from` off the path, and gone `width` on. */
-function drawFade(Skia, own, canvas, { path, from, width }, paint) {
-    const sigma = width * FADE_BLUR;
-    paint.setImageFilter(own(Skia.ImageFilter.MakeBlur(sigma, sigma, TILE.decal, null)));
-    canvas.saveLayer(paint);
-    for (const step of FADE_STEPS) {
-        const band = bandPaint(Skia, own, '#FFFFFF', from + step * width);
-        band.setAlphaf(1 / FADE_STEPS.length);
-        band.setBlendMode(BLEND.plus);
-        canvas.drawPath(path, band);
-    }
-    canvas.restore();
-}
-
-/** The pipeline's second half: filter, outline and feather, as a new image `side` pixels long. */
-export function finishPhoto(Skia, layer, { cut, silhouette }, side) {
-    const { box, size, shrink } = layOut(layer, cut, side);
-    const [outline, feather] = [layer.outlineWidth * shrink, layer.featherRadius * shrink];
-    return drawnImage(Skia, size, (canvas, own) => {
-        const matrix = filterMatrix(layer);
-        const drawPhoto = () =>
-            drawStretched(canvas, cut, box, matrix && matrixPaint(Skia, own, matrix));
-        if (silhouette.length === 0) {
-            drawPhoto();
-            return;
-        }
-        const path = own(placedPath(Skia, silhouette, cut, box));
-        if (outline > 0) {
-            const color = Skia.Color(layer.outlineColor);
-            if (feather > 0) {
-                drawFade(
-                    Skia,
-                    own,
-                    canvas,
-                    { path, from: outline, width: feather },
-                    own(Skia.Paint()),
-                );
-                canvas.drawColor(color, 5);
-            }
-            canvas.drawPath(path, bandPaint(Skia, own, layer.outlineColor, outline));
-            const fill = own(Skia.Paint());
-            fill.setColor(color);
-            canvas.drawPath(path, fill);
-        }
-        canvas.clipPath(path, INTERSECT, true);
-        drawPhoto();
-        if (outline === 0) {
-            const eraser = own(Skia.Paint());
-            eraser.setBlendMode(BLEND.dstOut);
-            drawFade(Skia, own, canvas, { path, from: 0, width: feather }, eraser);
+/**
+ * Draws through `paint` an alpha that is full up to the outline's width from the path, and gone
+ * a feather further. A blur would reach past both ends and dim thin parts, so it is made of bands
+ * one cell apart, on a grid so coarse that they merge into a slope when it is enlarged.
+ */
+function drawFade(Skia, own, canvas, path, { size, outline, feather }, paint) {
+    const cells = clamp(Math.ceil(feather), 2, FADE_CELLS);
+    const cell = Math.max(1, feather / cells);
+    const grid = { width: Math.ceil(size.width / cell), height: Math.ceil(size.height / cell) };
+    const fade = drawnImage(Skia, grid, (coarse) => {
+        const band = own(Skia.Paint());
+        band.setBlendMode(BLEND.src);
+        coarse.scale(1 / cell, 1 / cell);
+        for (let step = cells - 1; step >= 1; step--) {
+            const alpha = (1 + Math.cos((Math.PI * (step - 1)) / (cells - 1))) / 2;
+            band.setAlphaf(alpha);
+            drawBand(coarse, path, outline + (feather * step) / cells, band);
         }
     });
+    drawStretched(
+        canvas,
+        own(fade),
+        { width: grid.width * cell, height: grid.height * cell },
+        paint,
+    );
+}
+
+function drawOutline(Skia, own, canvas, path, layout, color) {
+    if (layout.feather > 0) {
+        const tint = own(Skia.Paint());
+        tint.setColorFilter(own(Skia.ColorFilter.MakeBlend(color, BLEND.srcIn)));
+        drawFade(Skia, own, canvas, path, layout, tint);
+    }
+    const paint = own(Skia.Paint());
+    paint.setColor(color);
+    canvas.drawPath(path, paint);
+    drawBand(canvas, path, layout.outline, paint);
+}
+
+/** The pipeline's second half: draws a cut with its filter, outline and feather, on a clear canvas. */
+export function drawFinished(Skia, own, canvas, { layer, cut, silhouette, layout }) {
+    const path = silhouette.length > 0 && own(placedPath(Skia, silhouette, cut, layout.box));
+    const outlined = path && layout.outline > 0;
+    const matrix = filterMatrix(layer);
+
+    if (outlined) drawOutline(Skia, own, canvas, path, layout, Skia.Color(layer.outlineColor));
+    canvas.save();
+    if (path) canvas.clipPath(path, INTERSECT, true);
+    drawStretched(canvas, cut, layout.box, matrix && matrixPaint(Skia, own, matrix));
+    canvas.restore();
+    if (path && !outlined) {
+        const eraser = own(Skia.Paint());
+        eraser.setBlendMode(BLEND.dstOut);
+        drawFade(Skia, own, canvas, path, layout, eraser);
+    }
 }

@@ -1,6 +1,5 @@
 import { simplified } from './polygon';
-import { alphaStretch, drawnImage, drawStretched, matrixPaint, scoped, sizeOf } from './skia';
-import { sizeWithin } from './skia';
+import { alphaStretch, drawnPixels, drawStretched, matrixPaint, sizeOf, sizeWithin } from './skia';
 
 const SOLID = 0xffffffff;
 const HALF = 127.5;
@@ -10,18 +9,12 @@ const SHORTEST_EDGE = 12;
 // Beyond this an edge is noise, such as dithered transparency, and is traced more coarsely.
 const LONGEST_EDGE = 16000;
 
-// Skia's numbering for 8-bit RGBA, premultiplied.
-const RGBA = { colorType: 4, alphaType: 2 };
-
 /** The image's pixels at `size`, inside a clear border of one pixel. */
 function sample(Skia, image, size, matrix) {
     const bordered = { width: size.width + 2, height: size.height + 2 };
-    return scoped((own) => {
-        const copy = drawnImage(Skia, bordered, (canvas) => {
-            const paint = matrix && matrixPaint(Skia, own, matrix);
-            drawStretched(canvas, image, { x: 1, y: 1, ...size }, paint);
-        });
-        return own(copy).readPixels(0, 0, { ...bordered, ...RGBA });
+    return drawnPixels(Skia, bordered, (canvas, own) => {
+        const paint = matrix && matrixPaint(Skia, own, matrix);
+        drawStretched(canvas, image, { x: 1, y: 1, ...size }, paint);
     });
 }
 

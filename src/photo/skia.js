@@ -1,11 +1,12 @@
 // Skia's own numbering. Domain code cannot import it from the package.
-export const BLEND = { dstIn: 6, dstOut: 8, plus: 12 };
+export const BLEND = { src: 1, srcIn: 5, dstIn: 6, dstOut: 8 };
 export const TILE = { clamp: 0, decal: 3 };
 export const LINEAR = 1;
 export const MIPMAP = { none: 0, nearest: 1 };
 export const INTERSECT = 1;
 export const STROKE = 1;
 export const ROUND_JOIN = 1;
+const PREMULTIPLIED_RGBA = { colorType: 4, alphaType: 2 };
 
 /** Runs `work(own)`, then disposes of every Skia object that it passed through `own`. */
 export function scoped(work) {
@@ -21,12 +22,38 @@ export function scoped(work) {
     }
 }
 
-/** A new image, drawn on the CPU by `draw(canvas, own)`. The caller disposes of it. */
-export function drawnImage(Skia, { width, height }, draw) {
+function snapshotOf(Skia, { width, height }, draw) {
     return scoped((own) => {
         const surface = own(Skia.Surface.Make(width, height));
         draw(surface.getCanvas(), own);
         return surface.makeImageSnapshot();
+    });
+}
+
+const pixelsOf = (image) => image.readPixels(0, 0, { ...sizeOf(image), ...PREMULTIPLIED_RGBA });
+
+/** The premultiplied RGBA bytes of what `draw(canvas, own)` draws. */
+export const drawnPixels = (Skia, size, draw) =>
+    scoped((own) => pixelsOf(own(snapshotOf(Skia, size, draw))));
+
+/** A new image, drawn on the CPU by `draw(canvas, own)`. The caller disposes of it. */
+export function drawnImage(Skia, size, draw) {
+    const image = snapshotOf(Skia, size, draw);
+    if (image.getImageInfo().alphaType === PREMULTIPLIED_RGBA.alphaType) return image;
+    // A browser's surface is not premultiplied, and its image would scale with a dark fringe.
+    return scoped((own) => {
+        const data = own(Skia.Data.fromBytes(pixelsOf(own(image))));
+        const info = { ...sizeOf(image), ...PREMULTIPLIED_RGBA };
+        return Skia.Image.MakeImage(info, data, info.width * 4);
+    });
+}
+
+/** A new picture of what `draw(canvas, own)` draws. The caller disposes of it. */
+export function recorded(Skia, { width, height }, draw) {
+    return scoped((own) => {
+        const recorder = own(Skia.PictureRecorder());
+        draw(recorder.beginRecording({ x: 0, y: 0, width, height }), own);
+        return recorder.finishRecordingAsPicture();
     });
 }
 
