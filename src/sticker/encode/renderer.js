@@ -1,8 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import { breathe } from '../../utilities/breathe';
-import { throwIfCancelled } from '../../utilities/errors';
+import { AppError, throwIfCancelled } from '../../utilities/errors';
+import { createPacer } from '../../utilities/pacer';
 import { createFitting } from './fitting';
-import { createPacer } from './pacer';
 
 // Saving may hold the thread for a slice; an estimate runs beside the preview and yields at once.
 const SAVING_SLICE_MS = 12;
@@ -24,7 +24,8 @@ function createGate(count) {
     };
 }
 
-function withFrame(scene, timeMs, use) {
+/** Records one frame for `use`, and disposes of it afterwards. */
+export function withFrame(scene, timeMs, use) {
     const picture = scene.record(timeMs);
     try {
         return use(picture);
@@ -51,7 +52,9 @@ export function createRenderer({ prepare, rasterizer, encoder }) {
                 await pace();
                 return withFrame(scene, timeMs, rasterizer.premultipliedPixels);
             });
-            return encoder.encode(pixels, recipe);
+            return encoder.encode(pixels, recipe).catch((error) => {
+                throw new AppError('encoderFailed', "Couldn't make the sticker", error.message);
+            });
         });
 
     async function withScene(design, signal, use) {
@@ -67,7 +70,7 @@ export function createRenderer({ prepare, rasterizer, encoder }) {
     return {
         render: (design, { onProgress, signal } = {}) =>
             withScene(design, signal, async (scene) => {
-                const pace = createPacer(SAVING_SLICE_MS, signal);
+                const pace = createPacer(signal, SAVING_SLICE_MS);
                 let progress = 0;
                 const work = {
                     lanes,
@@ -92,7 +95,7 @@ export function createRenderer({ prepare, rasterizer, encoder }) {
                 if (!isEqual(design, estimated?.design)) estimated = { design, reels: new Map() };
                 const { reels } = estimated;
                 await breathe();
-                const pace = createPacer(ESTIMATING_SLICE_MS, signal);
+                const pace = createPacer(signal, ESTIMATING_SLICE_MS);
                 const work = { lanes: 1, pace, compress: compressor(scene, pace) };
                 return createFitting(scene, work, reels).estimate();
             }),

@@ -1,7 +1,7 @@
 // Runs in workers, which have a JIT. Its twin for phones is modules/webp-encoder/c/snap_to_palette.c.
 
 const MOST_COLORS = 256;
-const MEMO_BITS = 14;
+const MEMO_BITS = 12;
 // How far to either side a pixel looks to tell an edge from a smooth area.
 const REACH = 2;
 
@@ -38,9 +38,10 @@ export function snapToPalette(pixels, snapped, side, recipe) {
     // Per slot: a colour, its nearest entry, their distance, and how many entries were searched.
     const memo = new Int32Array(4 << MEMO_BITS);
 
+    let last = palette[0];
     for (let at = 0; at < pixels.length; at += 1) {
         const color = pixels[at];
-        if (at > 0 && color === snapped[at - 1]) {
+        if (color === last) {
             snapped[at] = color;
             continue;
         }
@@ -64,6 +65,7 @@ export function snapToPalette(pixels, snapped, side, recipe) {
             count < MOST_COLORS &&
             (gap > edgeLimit || contrastAt(pixels, side, at) <= contrastLimit);
         if (joins) palette[count++] = color;
-        snapped[at] = joins ? color : memo[slot + 1];
+        last = joins ? color : memo[slot + 1];
+        snapped[at] = last;
     }
 }
