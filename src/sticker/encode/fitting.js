@@ -1,115 +1,89 @@
-import sortBy from 'lodash/sortBy';
-import uniqBy from 'lodash/uniqBy';
+import clamp from 'lodash/clamp';
+import memoize from 'lodash/memoize';
 import { STICKER_SIDE } from '../record';
 import { writeAnimation } from './container';
 import { FILE_LIMITS, FRAME_RATES } from './limits';
-import { LOSSY_LADDER, paletteLadder, stillLadder } from './recipes';
+import { LOSSY, paletteFamily, stillLadder } from './recipes';
 import { createReel } from './reel';
 import { timelineOf } from './timeline';
 
 const LIMIT = FILE_LIMITS.animatedBytes;
-const SAMPLES = 4;
-// How far over the limit a prediction from the samples alone may be and yet prove to fit.
-const DOUBT = 0.1;
-const GOLDEN_RATIO = 0.618034;
-
-const distinctPoses = (timeline) => sortBy(uniqBy(timeline, 'pose'), 'phase');
-
-/** The middle frame of each of `count` equal stretches. */
-function samplesOf(timeline, count) {
-    const poses = distinctPoses(timeline);
-    const middles = Array.from({ length: count }, (_, index) => (index + 0.5) / count);
-    return uniqBy(
-        middles.map((middle) => poses[Math.floor(middle * poses.length)]),
-        'pose',
-    );
-}
-
-/** Every pose, in an order whose every start is spread over the clip and so predicts the rest. */
-function scattered(timeline) {
-    const poses = distinctPoses(timeline).map((frame, index) => ({ frame, index }));
-    return sortBy(poses, ({ index }) => (index * GOLDEN_RATIO) % 1).map(({ frame }) => frame);
-}
+const { best: BEST_FPS, lowest: LOWEST_FPS } = FRAME_RATES;
+// Two frames rule out a recipe that is far too large. Six, those among them, choose a frame rate.
+const SCOUTS = 2;
+const SAMPLES = 6;
+// How far over the limit a prediction may be and yet prove to fit.
+const DOUBT = 0.12;
 
 /**
- * Finds the best file within WhatsApp's limit. `work` has `compress(timeMs, recipe)`, the number of
- * `lanes` to call it in, `pace` and `onProgress`. `reels` keeps frames from one fitting to the next.
+ * Finds the best file within WhatsApp's limit: the frame rate falls first, then the quality.
+ * `work` has `compress(timeMs, recipe)`, how many calls to keep `ahead`, `pace` and `onProgress`.
  */
-export function createFitting(scene, work, reels = new Map()) {
-    async function fill(reel, frames, shouldStop = () => false) {
-        const waiting = frames.filter((frame) => !reel.has(frame));
-        async function lane() {
-            while (waiting.length > 0) {
-                const frame = waiting.shift();
-                reel.add(frame, await work.compress(frame.timeMs, reel.recipe));
-                if (shouldStop(waiting.length / frames.length)) waiting.length = 0;
-            }
-        }
-        // The caller disposes of the scene, so even a failure waits for every lane to end.
-        const faults = [];
-        const stop = (fault) => {
-            faults.push(fault);
-            waiting.length = 0;
-        };
-        await Promise.all(Array.from({ length: work.lanes }, () => lane().catch(stop)));
-        if (faults.length > 0) throw faults[0];
-    }
+export function createFitting(scene, work) {
+    const reelFor = memoize((recipe) => createReel(recipe, work));
+    const cycleAt = memoize((fps) => timelineOf(scene, { fps, oneCycle: true }, work.pace));
 
-    async function sample(recipe, timeline, count = SAMPLES) {
-        const key = JSON.stringify(recipe);
-        if (!reels.has(key)) reels.set(key, createReel(recipe));
-        await fill(reels.get(key), samplesOf(timeline, count));
-        return reels.get(key);
+    async function predict(recipe, timeline, frames) {
+        await reelFor(recipe).sample(timeline, frames);
+        return reelFor(recipe).expectedBytes(timeline);
     }
-
-    const timelineAt = (fps) => timelineOf(scene, { fps, oneCycle: true }, work.pace);
 
     /** Text keeps its palette unless that costs frames which lossy compression would save. */
-    async function chooseLadder(cycle) {
-        if (!scene.flatColors) return LOSSY_LADDER;
-        const ladder = paletteLadder(scene);
-        const paletteBytes = (await sample(ladder[0], cycle)).expectedBytes(cycle);
-        if (paletteBytes <= LIMIT) return ladder;
-        const lossyBytes = (await sample(LOSSY_LADDER[0], cycle, 2)).expectedBytes(cycle);
-        return paletteBytes <= lossyBytes ? ladder : LOSSY_LADDER;
+    async function chooseLadder(family, cycle) {
+        if (family === LOSSY) return LOSSY.ladder;
+        const paletteBytes = await predict(family.ladder[0], cycle, SCOUTS);
+        if (paletteBytes <= LIMIT) return family.ladder;
+        const lossyBytes = await predict(LOSSY.ladder[0], cycle, SCOUTS);
+        return paletteBytes <= lossyBytes ? family.ladder : LOSSY.ladder;
     }
 
-    /** Offers `accept` each plan in the order of preference, until it returns something. */
+    /** Hands `accept` each plan that looks like fitting, best first, until it returns something. */
     async function search(accept) {
-        const { best, lowest } = FRAME_RATES;
-        const whole = await timelineOf(scene, { fps: best, oneCycle: false }, work.pace);
-        const cycle = scene.cycles > 1 ? await timelineAt(best) : whole;
-        const [finest, ...coarser] = await chooseLadder(cycle);
-        let reel = await sample(finest, cycle);
-        const offer = (fps, timeline, slack = 0) =>
-            reel.expectedBytes(timeline) <= LIMIT * (1 + slack) && accept({ fps, timeline, reel });
-
-        let found = await offer(best, whole);
-        if (!found && cycle !== whole) found = await offer(best, cycle);
-        // Fewer frames are at best proportionally smaller, so the rates between need no look.
-        const hopeful = Math.ceil((best * LIMIT) / reel.expectedBytes(cycle));
-        for (let fps = Math.min(hopeful, best - 1); !found && fps > lowest; fps -= 1) {
-            found = await offer(fps, await timelineAt(fps));
+        let bytes;
+        async function offer(recipe, fps, timeline, slack = 0) {
+            bytes = await predict(recipe, timeline, SCOUTS);
+            if (bytes > LIMIT * (1 + DOUBT + slack)) return null;
+            bytes = await predict(recipe, timeline, SAMPLES);
+            if (bytes > LIMIT * (1 + slack)) return null;
+            return accept({ reel: reelFor(recipe), fps, timeline, bytes });
         }
+
+        const family = scene.flatColors ? paletteFamily(scene) : LOSSY;
+        const cycle = await cycleAt(BEST_FPS);
+        let found = null;
+        if (scene.cycles > 1) {
+            const whole = await timelineOf(scene, { fps: BEST_FPS, oneCycle: false }, work.pace);
+            found = await offer(family.roomy, BEST_FPS, whole);
+        }
+        found ??= await offer(family.roomy, BEST_FPS, cycle);
         if (found) return { found };
 
-        const slowest = await timelineAt(lowest);
-        found = await offer(lowest, slowest);
-        while (!found && coarser.length > 0) {
-            reel = await sample(coarser.shift(), slowest);
-            found = await offer(lowest, slowest, coarser.length === 0 ? DOUBT : 0);
+        const [finest, ...coarser] = await chooseLadder(family, cycle);
+        // Fewer frames are at best smaller in proportion, so higher rates than this need no look.
+        const rateFor = (size) => clamp((BEST_FPS * LIMIT) / size, LOWEST_FPS, BEST_FPS);
+        const likely = Math.floor(rateFor(await predict(finest, cycle, SCOUTS)));
+        // Samples taken at the likely rate are mostly frames of the file.
+        if (likely > LOWEST_FPS) await predict(finest, await cycleAt(likely), SAMPLES);
+        const highest = Math.ceil(rateFor(reelFor(finest).expectedBytes(cycle)));
+        for (let fps = highest; !found && fps >= LOWEST_FPS; fps -= 1) {
+            found = await offer(finest, fps, await cycleAt(fps));
         }
-        return { found, leastBytes: reel.expectedBytes(slowest) };
+        while (!found && coarser.length > 0) {
+            const recipe = coarser.shift();
+            const slack = coarser.length === 0 ? DOUBT : 0;
+            found = await offer(recipe, LOWEST_FPS, await cycleAt(LOWEST_FPS), slack);
+        }
+        return { found, bytes };
     }
 
-    async function complete({ fps, timeline, reel }) {
-        await fill(reel, scattered(timeline), (shareLeft) => {
+    async function complete({ reel, fps, timeline }) {
+        const finished = await reel.complete(timeline, (shareLeft) => {
             work.onProgress(1 - shareLeft);
             return reel.expectedBytes(timeline) > LIMIT * (1 + DOUBT * shareLeft);
         });
-        if (!timeline.every(reel.has) || reel.expectedBytes(timeline) > LIMIT) return null;
-        const frames = timeline.map((frame) => ({ ...frame, picture: reel.pictureFor(frame) }));
-        const webp = writeAnimation(frames, { ...scene, side: STICKER_SIDE });
+        if (!finished || reel.expectedBytes(timeline) > LIMIT) return null;
+        const { loop, opaque } = scene;
+        const webp = writeAnimation(reel.framesFor(timeline), { side: STICKER_SIDE, loop, opaque });
         return { webp, fps, timesMs: timeline.map(({ timeMs }) => timeMs) };
     }
 
@@ -123,16 +97,16 @@ export function createFitting(scene, work, reels = new Map()) {
 
     return {
         /** Resolves to { webp, fps, timesMs }, or to null if nothing fits. A still has 0 fps. */
-        file: async () => (scene.animated ? (await search(complete)).found || null : still()),
+        file: async () => (scene.animated ? (await search(complete)).found : still()),
 
         async estimate() {
             if (!scene.animated) {
                 const file = await still();
                 return { bytes: file?.webp.length ?? FILE_LIMITS.stillBytes, fps: 0, fits: !!file };
             }
-            const { found, leastBytes } = await search((plan) => plan);
-            const bytes = found ? found.reel.expectedBytes(found.timeline) : leastBytes;
-            return { bytes, fps: found ? found.fps : FRAME_RATES.lowest, fits: bytes <= LIMIT };
+            const { found, bytes } = await search((plan) => plan);
+            const plan = found ?? { bytes, fps: LOWEST_FPS };
+            return { bytes: plan.bytes, fps: plan.fps, fits: plan.bytes <= LIMIT };
         },
     };
 }

@@ -1,34 +1,55 @@
-// A recipe says how to compress a frame. A ladder lists recipes from the best to the smallest.
+// A recipe says how to compress a frame. A family has a `roomy` recipe, for when the file has bytes
+// to spare at the full frame rate, and a `ladder` from the best of the rest to the floor.
 
-const LOSSY = {
-    lossless: 0,
-    method: 2,
-    alphaQuality: 100,
-    alphaFilter: 0,
-    smoothTolerance: 0,
-    edgeTolerance: 0,
-    edgeContrast: 0,
-    palette: [],
+const NO_PALETTE = { smoothTolerance: 0, edgeTolerance: 0, edgeContrast: 0, palette: [] };
+
+// In a lossless recipe, quality and method are effort alone: the pixels are the same.
+const QUICK = { lossless: 1, quality: 20, method: 1, alphaQuality: 100, alphaFilter: 0 };
+const THOROUGH = { ...QUICK, quality: 75 };
+
+/** libwebp's alpha quality that keeps `levels` levels of alpha. */
+const keeping = (levels) => (levels <= 16 ? (levels - 2) * 5 : 70 + (levels - 16) / 8);
+
+/** A hard edge needs few levels of alpha. A frame with a wide fade takes the `soft` variant. */
+function lossy([quality, hardLevels, softLevels], method) {
+    const recipe = { ...NO_PALETTE, lossless: 0, quality, method };
+    return {
+        ...recipe,
+        alphaQuality: keeping(hardLevels),
+        alphaFilter: 0,
+        soft: {
+            ...recipe,
+            alphaQuality: keeping(softLevels),
+            alphaFilter: softLevels > 16 ? 1 : 0,
+        },
+    };
+}
+
+export const LOSSY = {
+    roomy: lossy([84, 32, 64], 2),
+    ladder: [
+        [76, 16, 32],
+        [66, 16, 32],
+        [55, 12, 24],
+        [45, 10, 16],
+        [35, 8, 16],
+        [25, 6, 12],
+        [15, 4, 8],
+    ].map((rung) => lossy(rung, 2)),
 };
-const EXACT = { ...LOSSY, lossless: 1, quality: 40, method: 1 };
 
-const lossy = ([quality, alphaQuality]) => ({ ...LOSSY, quality, alphaQuality });
+const STILL_LADDER = [
+    [92, 256, 256],
+    [85, 256, 256],
+    [75, 256, 256],
+    [60, 64, 64],
+    [40, 32, 32],
+    [20, 16, 16],
+    [0, 8, 8],
+].map((rung) => lossy(rung, 4));
 
-/** [quality, alpha quality]. libwebp keeps 2 + q/5 alpha levels up to 70, then 8 more a point. */
-export const LOSSY_LADDER = [
-    [76, 70],
-    [65, 60],
-    [50, 50],
-    [35, 30],
-    [15, 20],
-].map(lossy);
-
-const LOSSY_STILL_LADDER = [92, 85, 75, 60, 40, 20, 0].map((quality) =>
-    lossy([quality, quality >= 60 ? 100 : 70]),
-);
-
-export const stillLadder = (scene) =>
-    scene.flatColors ? [EXACT, ...LOSSY_STILL_LADDER] : LOSSY_STILL_LADDER;
+export const stillLadder = ({ flatColors }) =>
+    flatColors ? [{ ...NO_PALETTE, ...THOROUGH }, ...STILL_LADDER] : STILL_LADDER;
 
 const channelsOf = (color) =>
     color ? [...[1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16)), 255] : [0, 0, 0, 0];
@@ -49,16 +70,22 @@ function rampsThrough(colors, steps) {
     return palette;
 }
 
-/** Recipes that store flat colours losslessly, with ever fewer steps across an edge. */
-export const paletteLadder = ({ flatColors, opaque }) =>
-    [7, 5, 3, 2].map((steps) => ({
-        ...EXACT,
-        quality: 20,
-        smoothTolerance: Math.round(28 / steps),
+/** Stores flat colours losslessly, with ever fewer steps across an edge. */
+export function paletteFamily({ flatColors, opaque }) {
+    // Background, outline and fill meet at most edges. Other colours join a frame that has them.
+    const colors = (opaque ? flatColors.colors : [null, ...flatColors.colors]).slice(0, 3);
+    const withSteps = (effort, steps) => ({
+        ...effort,
+        smoothTolerance: Math.min(12, Math.round(40 / steps)),
         edgeTolerance: Math.round(140 / steps),
         edgeContrast: 16,
-        palette: rampsThrough(opaque ? flatColors.colors : [null, ...flatColors.colors], steps),
-    }));
+        palette: rampsThrough(colors, steps),
+    });
+    return {
+        roomy: withSteps(QUICK, 16),
+        ladder: [16, 10, 6, 4, 3, 2].map((steps) => withSteps(THOROUGH, steps)),
+    };
+}
 
 /** A recipe as modules/webp-encoder/c/frame_encoder.c reads it. */
 export const recipeBytes = (recipe) =>

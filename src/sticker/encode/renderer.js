@@ -3,6 +3,7 @@ import { breathe } from '../../utilities/breathe';
 import { AppError, throwIfCancelled } from '../../utilities/errors';
 import { createPacer } from '../../utilities/pacer';
 import { createFitting } from './fitting';
+import { hasSoftEdge } from './softEdge';
 
 // Saving may hold the thread for a slice; an estimate runs beside the preview and yields at once.
 const SAVING_SLICE_MS = 12;
@@ -46,16 +47,25 @@ export function createRenderer({ prepare, rasterizer, encoder }) {
     const inTurn = createGate(1);
     let estimated = null;
 
-    const compressor = (scene, pace) => (timeMs, recipe) =>
-        inFlight(async () => {
-            const pixels = await inTurn(async () => {
-                await pace();
-                return withFrame(scene, timeMs, rasterizer.premultipliedPixels);
-            });
-            return encoder.encode(pixels, recipe).catch((error) => {
-                throw new AppError('encoderFailed', "Couldn't make the sticker", error.message);
-            });
+    async function compress(scene, timeMs, recipe, pace) {
+        const pixels = await inTurn(async () => {
+            await pace();
+            return withFrame(scene, timeMs, rasterizer.premultipliedPixels);
         });
+        const variant = recipe.soft && hasSoftEdge(pixels) ? recipe.soft : recipe;
+        return encoder.encode(pixels, variant).catch((error) => {
+            throw new AppError('encoderFailed', "Couldn't make the sticker", error.message);
+        });
+    }
+
+    /** `stills` holds the frames already compressed for this design, and takes the new ones. */
+    const compressor = (scene, pace, stills) => async (timeMs, recipe) => {
+        const key = `${timeMs} ${JSON.stringify(recipe)}`;
+        if (!stills.has(key)) {
+            stills.set(key, await inFlight(() => compress(scene, timeMs, recipe, pace)));
+        }
+        return stills.get(key);
+    };
 
     async function withScene(design, signal, use) {
         throwIfCancelled(signal);
@@ -71,18 +81,18 @@ export function createRenderer({ prepare, rasterizer, encoder }) {
         render: (design, { onProgress, signal } = {}) =>
             withScene(design, signal, async (scene) => {
                 const pace = createPacer(signal, SAVING_SLICE_MS);
+                const stills = new Map(isEqual(design, estimated?.design) ? estimated.stills : []);
                 let progress = 0;
                 const work = {
-                    lanes,
+                    ahead: lanes + 2,
                     pace,
-                    compress: compressor(scene, pace),
+                    compress: compressor(scene, pace, stills),
                     onProgress(share) {
                         progress = Math.max(progress, share);
                         onProgress?.(progress);
                     },
                 };
-                const reels = isEqual(design, estimated?.design) ? estimated.reels : undefined;
-                const file = await createFitting(scene, work, reels).file();
+                const file = await createFitting(scene, work).file();
                 if (!file) return { status: 'renderFailed' };
                 await pace();
                 const preview = withFrame(scene, 0, rasterizer.png);
@@ -92,12 +102,12 @@ export function createRenderer({ prepare, rasterizer, encoder }) {
 
         estimate: (design, { signal } = {}) =>
             withScene(design, signal, async (scene) => {
-                if (!isEqual(design, estimated?.design)) estimated = { design, reels: new Map() };
-                const { reels } = estimated;
+                if (!isEqual(design, estimated?.design)) estimated = { design, stills: new Map() };
+                const { stills } = estimated;
                 await breathe();
                 const pace = createPacer(signal, ESTIMATING_SLICE_MS);
-                const work = { lanes: 1, pace, compress: compressor(scene, pace) };
-                return createFitting(scene, work, reels).estimate();
+                const work = { ahead: 1, pace, compress: compressor(scene, pace, stills) };
+                return createFitting(scene, work).estimate();
             }),
     };
 }
