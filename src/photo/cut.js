@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { boundsOf, enterSource, intoCrop, overlapOf, partOfCrop, polygonPath } from './geometry';
+import { boundsOf, enterSource, intoCrop, overlapOf, photoBox, polygonPath } from './geometry';
 import { SHAPES } from './shapes';
 import { traceSilhouette } from './silhouette';
 import {
@@ -112,8 +112,7 @@ export const CUT_FIELDS = ['crop', 'backgroundRemoved', 'maskRegion', 'shapeId',
 
 /**
  * The pipeline's first half: crop, background mask, and shape or lasso, trimmed to what is left.
- * Returns a new `image`, and the `window` on the source that it shows, as a crop. A `rough` cut
- * is small and quick, to follow a finger.
+ * Returns a new image. A `rough` cut is small and quick, to follow a finger.
  */
 export function cutPhoto(Skia, layer, { source, mask }, rough = false) {
     const { crop } = layer;
@@ -124,8 +123,7 @@ export function cutPhoto(Skia, layer, { source, mask }, rough = false) {
 
         let subject = null;
         if (layer.backgroundRemoved && mask) {
-            const { width, height } = sizeOf(source);
-            const region = layer.maskRegion ?? { x: 0, y: 0, w: width, h: height };
+            const region = layer.maskRegion ?? photoBox(sizeOf(source));
             subject = maskPaint(Skia, own, mask, region);
             frame = subjectFrame(Skia, own, { crop, frame, clip, subject });
             subject.setBlendMode(BLEND.dstIn);
@@ -134,12 +132,11 @@ export function cutPhoto(Skia, layer, { source, mask }, rough = false) {
         const span = Math.max(frame.w, frame.h);
         const side = rough ? ROUGH_SIDE : clamp(Math.round(span), CUT_SIDE.min, CUT_SIDE.max);
         const size = sizeWithin({ width: frame.w, height: frame.h }, side);
-        const image = drawnImage(Skia, size, (canvas) => {
+        return drawnImage(Skia, size, (canvas) => {
             enterFrame(canvas, size, frame, clip);
             enterSource(canvas, crop);
             drawSource(canvas, source, !rough && side > 1.2 * span);
             if (subject) canvas.drawPaint(subject);
         });
-        return { image, window: partOfCrop(crop, frame) };
     });
 }

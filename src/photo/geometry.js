@@ -11,6 +11,8 @@ export function turned([x, y], degrees) {
     return [x * cos - y * sin, x * sin + y * cos];
 }
 
+export const nearestQuarter = (degrees) => Math.round(degrees / 90) * 90 || 0;
+
 export const centreOf = ({ x, y, w, h }) => [x + w / 2, y + h / 2];
 
 export const cropAround = ([x, y], w, h, rotation) => ({
@@ -52,6 +54,8 @@ export const cornersOf = (crop) =>
         [0, crop.h],
     ].map((corner) => outOfCrop(crop, corner));
 
+export const photoBox = ({ width, height }) => ({ x: 0, y: 0, w: width, h: height, rotation: 0 });
+
 /** The part that two boxes share, or null. */
 export function overlapOf(one, other) {
     const [x, y] = [Math.max(one.x, other.x), Math.max(one.y, other.y)];
@@ -69,7 +73,7 @@ export function showsPoint(crop, point) {
 
 /** The smallest crop at `rotation` that shows the whole photo. */
 export function wholeCrop({ width, height }, rotation = 0) {
-    const { w, h } = boundsOf(cornersOf({ x: 0, y: 0, w: width, h: height, rotation }));
+    const { w, h } = boundsOf(cornersOf({ ...photoBox({ width, height }), rotation }));
     return cropAround([width / 2, height / 2], w, h, rotation);
 }
 

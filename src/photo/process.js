@@ -22,9 +22,9 @@ export function createProcessor(Skia) {
             isEqual(fields, last.fields) &&
             (rough || !last.rough);
         if (!reusable) {
-            const made = cutPhoto(Skia, layer, images, rough);
+            const image = cutPhoto(Skia, layer, images, rough);
             last?.image.dispose();
-            last = { ...made, images, fields, rough, silhouette: null };
+            last = { image, images, fields, rough, silhouette: null };
         }
         return last;
     }

@@ -18,7 +18,7 @@ const STILL_EDITABLE = [
  */
 export function redactForExport(Skia, layer, images) {
     return scoped((own) => {
-        const cut = own(cutPhoto(Skia, layer, images).image);
+        const cut = own(cutPhoto(Skia, layer, images));
         return {
             layer: {
                 ...newPhotoLayer({ sourceUri: null, ...sizeOf(cut) }),

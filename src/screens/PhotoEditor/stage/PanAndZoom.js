@@ -1,0 +1,76 @@
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { scheduleOnRN } from 'react-native-worklets';
+import { CropZoom } from 'react-native-zoom-toolkit';
+import { centreOf, intoCrop, keptInside, partOfCrop, wholeCrop } from '../../../photo/geometry';
+import { SMALLEST_CROP } from '../../../photo/manualCrop';
+
+/**
+ * Pinch and drag, through a CropZoom with nothing in it: the stage draws the photo from the crop.
+ * CropZoom knows only quarter turns, so it is told of the box round the turned photo. It cannot
+ * change its frame or that box in place, so give this a new key when either changes.
+ */
+export default function PanAndZoom({ photo, viewport: { crop, frame }, onCrop }) {
+    const zoom = useRef(null);
+    const gesture = useRef(null);
+    const reported = useRef(null);
+    const report = useRef(null);
+
+    const whole = wholeCrop(photo.size, crop.rotation);
+    const unzoomed = Math.max(frame.w / whole.w, frame.h / whole.h);
+
+    useEffect(() => {
+        report.current = ({ scale, translateX, translateY }) => {
+            if (!gesture.current) return;
+            const shown = unzoomed * scale;
+            const [w, h] = [frame.w / shown, frame.h / shown];
+            const x = (whole.w - w) / 2 - translateX / shown;
+            const y = (whole.h - h) / 2 - translateY / shown;
+            reported.current = keptInside(partOfCrop(whole, { x, y, w, h }), photo.size);
+            onCrop(reported.current, gesture.current);
+        };
+    });
+
+    function follow() {
+        gesture.current = null;
+        const shown = frame.w / crop.w;
+        const [x, y] = intoCrop(whole, centreOf(crop));
+        const translation = {
+            translateX: (whole.w / 2 - x) * shown,
+            translateY: (whole.h / 2 - y) * shown,
+        };
+        const unturned = { rotate: 0, rotateX: 0, rotateY: 0 };
+        zoom.current.setTransformState(
+            { ...translation, ...unturned, scale: shown / unzoomed },
+            false,
+        );
+    }
+    const followOthers = useEffectEvent(() => crop !== reported.current && follow());
+    useEffect(() => {
+        followOthers();
+    }, [crop]);
+
+    const relay = useCallback((state) => report.current?.(state), []);
+    const onUpdate = useCallback(
+        (state) => {
+            'worklet';
+            scheduleOnRN(relay, state);
+        },
+        [relay],
+    );
+    const start = () => (gesture.current = {});
+
+    return (
+        <CropZoom
+            ref={zoom}
+            cropSize={{ width: frame.w, height: frame.h }}
+            resolution={{ width: whole.w, height: whole.h }}
+            maxScale={Math.max(1, Math.min(frame.w, frame.h) / SMALLEST_CROP / unzoomed)}
+            panMode="clamp"
+            scaleMode="clamp"
+            onPanStart={start}
+            onPinchStart={start}
+            onUpdate={onUpdate}
+            onGestureEnd={follow}
+        />
+    );
+}

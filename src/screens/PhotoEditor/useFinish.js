@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useStore } from 'react-redux';
+import useFeedback from '../../components/feedback/useFeedback';
+import useAddStickers from '../../components/useAddStickers';
+import useLeaveGuard from '../../components/useLeaveGuard';
+import { faceChanges } from '../../photo/faceCrop';
+import { discardDraft, editDraft } from '../../store/actions/draft';
+import { addStickers } from '../../store/actions/stickers';
+import { selectDraft } from '../../store/selectors';
+import { createPacer } from '../../utilities/pacer';
+import { countOf } from '../../utilities/text';
+
+// Cutting out the faces is this much of the work, and rendering the stickers the rest.
+const CUTTING_SHARE = 0.5;
+
+/** The ways out of the Photo editor. Going back asks first if anything has `changed`. */
+export default function useFinish(photo, layer, changed) {
+    const navigation = useNavigation();
+    const store = useStore();
+    const dispatch = useDispatch();
+    const { run } = useFeedback();
+    const { add } = useAddStickers();
+    const leave = useLeaveGuard(changed);
+
+    async function done() {
+        const stored = await run('Saving photo', () => photo.store(layer), { cancellable: false });
+        if (!stored) return;
+        dispatch(editDraft({ photo: stored.value }));
+        leave();
+    }
+
+    async function layersFor(faces, { onProgress, signal }) {
+        const pace = createPacer(signal);
+        const layers = [];
+        for (const index of faces.keys()) {
+            await pace();
+            const cropped = {
+                ...layer,
+                ...faceChanges(layer, photo.size, faces, index),
+                lassoPath: null,
+            };
+            await photo.findMask(cropped);
+            layers.push(await photo.store(cropped));
+            onProgress((CUTTING_SHARE * layers.length) / faces.length);
+        }
+        return layers;
+    }
+
+    /** One sticker per face, each with the draft's caption and animation. They replace the draft. */
+    async function everyFace(faces) {
+        const { packId, design } = selectDraft(store.getState());
+        const action = (to, progress) => async () => {
+            const layers = await layersFor(faces, progress);
+            const designs = layers.map((faceLayer) => ({ ...design, photo: faceLayer }));
+            const onProgress = (share) =>
+                progress.onProgress(CUTTING_SHARE + (1 - CUTTING_SHARE) * share);
+            return dispatch(addStickers({ to, designs }, { ...progress, onProgress }));
+        };
+        const title = `Making ${countOf(faces.length, 'sticker')}`;
+        const receiver = await add({ title, packId, count: faces.length, action });
+        if (!receiver) return;
+        leave(() => navigation.popTo('PackDetail', { packId: receiver }));
+        dispatch(discardDraft());
+    }
+
+    return { done, everyFace };
+}
