@@ -1,0 +1,210 @@
+import { GOLD, PINK } from './colors';
+import {
+    arc,
+    cosine,
+    during,
+    easeInOut,
+    easeOut,
+    hump,
+    inTurn,
+    jitter,
+    noise,
+    release,
+    sine,
+    spring,
+    squashed,
+    stepOf,
+} from './curves';
+import { DIRECTIONS } from './params';
+
+const AT_REST = {};
+
+/** Longer text passes a motion along faster, but each letter keeps enough frames to show it. */
+const turnLength = (count) => Math.max(0.3, 1.3 / (count + 1));
+
+/** Letters or words move on their own. A photo moves as one, or in `tiles`: [columns, rows]. */
+export const LETTERS = [
+    {
+        id: 'wave',
+        name: 'Wave',
+        directions: DIRECTIONS.sideways,
+        tiles: [40, 1],
+        each: (phase, { u, size }, { amount, sign }) => ({
+            y: 0.16 * amount * size * sine(phase - 0.55 * sign * u - 0.125 * sign),
+        }),
+    },
+    {
+        id: 'jump',
+        name: 'Jump',
+        cycleMs: 1400,
+        directions: DIRECTIONS.reading,
+        tiles: [3, 1],
+        each(phase, { count, size }, { amount }, rank) {
+            const t = inTurn(phase, rank, count, turnLength(count));
+            if (t === 0 || t === 1) return AT_REST;
+            const air = during(t, 0, 0.7);
+            const squash = 0.14 * hump(air) - 0.24 * hump(during(t, 0.7, 1));
+            return { y: -0.42 * amount * size * arc(air), ...squashed(amount * squash) };
+        },
+    },
+    {
+        id: 'dance',
+        name: 'Dance',
+        cycleMs: 900,
+        each(phase, { index, size }, { amount }) {
+            const beat = (index % 2 ? -1 : 1) * sine(phase);
+            return {
+                turn: 12 * amount * beat * (size > 150 ? 0.7 : 1),
+                y: -0.16 * amount * size * Math.max(0, beat),
+                ...squashed(0.08 * amount * (2 * Math.abs(beat) - 1)),
+            };
+        },
+    },
+    {
+        id: 'scatter',
+        name: 'Scatter',
+        cycleMs: 1600,
+        tiles: [4, 4],
+        each(phase, { index, size, u, v }, { amount }) {
+            const apart = easeOut(during(phase, 0.2, 0.55)) * release(during(phase, 0.62, 1), 0.75);
+            if (!apart) return AT_REST;
+            const reach = 0.3 * amount * size * apart;
+            return {
+                x: reach * (0.7 * u + jitter(index, 1)),
+                y: reach * (0.7 * v + 1.4 * jitter(index, 2)),
+                turn: 45 * amount * apart * jitter(index, 3),
+                scale: 1 - 0.3 * apart,
+            };
+        },
+    },
+    {
+        id: 'domino',
+        name: 'Domino',
+        cycleMs: 1800,
+        directions: DIRECTIONS.reading,
+        tiles: [5, 1],
+        each(phase, { count }, { amount, sign }, rank) {
+            const fallen = inTurn(during(phase, 0.1, 0.62), rank, count, 0.35) ** 2;
+            const lean = fallen * release(during(phase, 0.7, 1), 1.25);
+            if (!lean) return AT_REST;
+            return { turn: sign * 30 * amount * lean, scale: 1 - 0.15 * lean, pivotY: 1 };
+        },
+    },
+    {
+        id: 'shiver',
+        name: 'Shiver',
+        cycleMs: 500,
+        speed: 4,
+        each(phase, { index, size, box }, { amount }) {
+            const step = stepOf(phase, 5);
+            return {
+                x: 0.04 * amount * size * jitter(index, step, 1),
+                y: 0.05 * amount * size * jitter(index, step, 2),
+                turn: 6 * amount * Math.min(1, size / box.w) * jitter(index, step, 3),
+            };
+        },
+    },
+    {
+        id: 'accordion',
+        name: 'Accordion',
+        tiles: [6, 1],
+        each(phase, { x, index }, { amount }) {
+            const shut = 0.3 * amount * hump(phase) ** 2;
+            return {
+                x: -x * shut,
+                scaleX: 1 - shut,
+                scaleY: 1 + 0.4 * shut,
+                turn: (index % 2 ? 24 : -24) * shut,
+            };
+        },
+    },
+    {
+        id: 'magnify',
+        name: 'Magnify',
+        cycleMs: 1500,
+        directions: DIRECTIONS.sideways,
+        each(phase, { u, size, box }, { amount, sign }) {
+            const offset = (u - sign * (3.4 * phase - 1.7)) / 0.7;
+            const under = hump((offset + 1) / 2) ** 2;
+            if (!under) return AT_REST;
+            return {
+                scale: 1 + 0.5 * amount * under * Math.min(1, size / box.w),
+                x: 0.5 * amount * size * (offset + 0.1 * sign) * under,
+            };
+        },
+    },
+    {
+        id: 'cartwheel',
+        name: 'Cartwheel',
+        cycleMs: 1800,
+        directions: DIRECTIONS.reading,
+        tiles: [2, 2],
+        each(phase, { count, size }, { amount, sign }, rank) {
+            const t = inTurn(during(phase, 0.1, 1), rank, count, 0.5);
+            if (t === 0 || t === 1) return AT_REST;
+            return {
+                turn: sign * 360 * easeInOut(t),
+                y: -0.2 * amount * size * hump(t),
+                scale: 1 - 0.2 * hump(t),
+            };
+        },
+    },
+    {
+        id: 'flutter',
+        name: 'Flutter',
+        cycleMs: 1600,
+        directions: DIRECTIONS.reading,
+        tiles: [5, 1],
+        each(phase, { count }, { amount, standOut }, rank) {
+            const t = inTurn(during(phase, 0.1, 1), rank, count, 0.5);
+            if (t === 0 || t === 1) return AT_REST;
+            const face = cosine(easeInOut(t));
+            return {
+                scaleX: Math.max(0.06, Math.abs(face)),
+                scaleY: 1 + 0.16 * amount * hump(t),
+                fill: face < 0 ? standOut(PINK, GOLD) : undefined,
+            };
+        },
+    },
+    {
+        id: 'equalizer',
+        name: 'Equalizer',
+        cycleMs: 1000,
+        tiles: [7, 1],
+        each(phase, { index }, { amount }) {
+            const level = sine((index % 3 ? 1 : 2) * phase + noise(index, 5));
+            return { scaleY: 1 + amount * (0.06 + 0.24 * level), pivotY: 1 };
+        },
+    },
+    {
+        id: 'arch',
+        name: 'Arch',
+        cycleMs: 1400,
+        tiles: [40, 1],
+        each(phase, { u, size, count, box }, { amount, w }) {
+            const bend = amount * sine(phase);
+            const isStrip = box.h > 8 * box.w && count > 20;
+            return {
+                y: 0.13 * w * bend * (u * u - 0.45),
+                turn: isStrip ? 0 : 24 * bend * u,
+                scaleY: 1 + (0.05 * bend * size) / Math.max(size, box.h),
+            };
+        },
+    },
+    {
+        id: 'chant',
+        name: 'Chant',
+        cycleMs: 1500,
+        unit: 'word',
+        directions: DIRECTIONS.reading,
+        each(phase, { count }, { amount, sign }, rank) {
+            const t = inTurn(phase, rank, count, Math.max(0.25, 1 / count));
+            if (t === 0 || t === 1) return AT_REST;
+            const shout = easeOut(during(t, 0, 0.25)) * (1 - easeInOut(during(t, 0.7, 1)));
+            return {
+                scale: 1 + amount * (0.2 * shout + 0.05 * spring(during(t, 0.2, 1), 2)),
+                turn: sign * (rank % 2 ? 7 : -7) * amount * shout,
+            };
+        },
+    },
+];

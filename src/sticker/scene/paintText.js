@@ -1,0 +1,71 @@
+import { EM } from '../text/shaper';
+import { multiply, scaledTo } from './matrix';
+import { coat, drawUnder } from './stamps';
+
+const CARET_HEIGHT = 0.14;
+
+/** The coats of a step: `edge`, under all the letters, then `faceIn(fill)`. Either may be null. */
+function coatsOf({ layer, ink }, { fontColor, outlineColor }) {
+    const perPixel = EM / layer.block.size;
+    const stroke = (layer.pad + (ink.grow ?? 0) / layer.transform.scale) * perPixel;
+    const blur = ((ink.blur ?? 0) / layer.transform.scale) * perPixel;
+    // Emoji keep their colours, unless there is no letter to show the effect's.
+    const { hasLetters } = layer.block;
+
+    if (ink.overlay) {
+        const face = coat(ink.overlay, { emoji: hasLetters ? 'skipped' : 'wash' });
+        return { edge: null, faceIn: () => face };
+    }
+    const edgeColor = ink.solid ?? ink.outline ?? outlineColor;
+    const edge = stroke > 0 ? coat(edgeColor, { stroke, blur, emoji: 'solid' }) : null;
+    const faceOf = (fill) => coat(fill, { emoji: hasLetters ? 'own' : 'tinted' });
+    const plain = ink.solid
+        ? coat(ink.solid, { blur, emoji: 'solid' })
+        : ink.fill
+          ? faceOf(ink.fill)
+          : coat(fontColor, { emoji: 'own' });
+    return { edge, faceIn: (fill) => (fill ? faceOf(fill) : plain) };
+}
+
+function paintCaret(canvas, own, stamps, { part, matrix }, { color, stroke }, size) {
+    const { x, y, w, h } = part.box;
+    const height = Math.min(h, CARET_HEIGHT * size);
+    const bottom = Math.max(y + height, Math.min(y + h, part.letters[0].y));
+    canvas.save();
+    canvas.concat(matrix);
+    canvas.drawRect(
+        { x, y: bottom - height, width: w, height },
+        stamps.paintOf(own, { color, stroke: (stroke * size) / EM }),
+    );
+    canvas.restore();
+}
+
+/** Every outline is drawn before any fill, so that letters that touch share one outline. */
+export function paintText(canvas, own, stamps, step, design) {
+    const { block } = step.layer;
+    const { edge, faceIn } = coatsOf(step, design);
+    if (!step.parts) {
+        if (edge) drawUnder(canvas, step.matrix, stamps.block(block, edge));
+        drawUnder(canvas, step.matrix, stamps.block(block, faceIn()));
+        return;
+    }
+
+    const letters = [];
+    for (const posed of step.parts) {
+        if (posed.caret) {
+            if (edge) paintCaret(canvas, own, stamps, posed, edge, block.size);
+            paintCaret(canvas, own, stamps, posed, faceIn(), block.size);
+            continue;
+        }
+        const face = faceIn(posed.fill);
+        for (const { glyph, x, y } of posed.part.letters) {
+            const matrix = multiply(posed.matrix, scaledTo(block.size / EM, x, y));
+            letters.push({ glyph, matrix, face });
+        }
+    }
+    if (edge)
+        for (const { glyph, matrix } of letters)
+            drawUnder(canvas, matrix, stamps.glyph(glyph, edge));
+    for (const { glyph, matrix, face } of letters)
+        drawUnder(canvas, matrix, stamps.glyph(glyph, face));
+}

@@ -1,0 +1,75 @@
+import omit from 'lodash/omit';
+import { createProcessor } from '../../photo/process';
+import { scoped } from '../../photo/skia';
+import { AppError } from '../../utilities/errors';
+import { recentCache } from '../../utilities/recentCache';
+import { STAGE } from './canvas';
+
+/** An image that is disposed of when the last of its holders lets go. */
+function shared(image) {
+    let holders = 1;
+    return {
+        image,
+        hold() {
+            holders += 1;
+            return this;
+        },
+        release() {
+            holders -= 1;
+            if (holders === 0) image.dispose();
+        },
+    };
+}
+
+/** Processes photo layers at the size that they are shown, and keeps the last few. */
+export function createPhotos(Skia, readFile) {
+    const processor = createProcessor(Skia);
+    const sizes = recentCache(32);
+    const results = recentCache(4, (result) => result.release());
+    let opened = null;
+    let queue = Promise.resolve();
+
+    async function decode(name) {
+        const bytes = await readFile(name);
+        const image = scoped((own) =>
+            Skia.Image.MakeImageFromEncoded(own(Skia.Data.fromBytes(bytes))),
+        );
+        if (!image) throw new AppError('photoUnreadable', "Couldn't open the photo");
+        return image;
+    }
+
+    /** One source is open at a time, since a large one takes 48 MB. */
+    async function open({ sourceUri, maskUri, backgroundRemoved }) {
+        const maskName = backgroundRemoved ? maskUri : null;
+        if (opened?.sourceUri === sourceUri && opened.maskName === maskName) return opened;
+        close();
+        opened = { source: await decode(sourceUri), mask: null };
+        if (maskName) opened.mask = await decode(maskName);
+        return Object.assign(opened, { sourceUri, maskName });
+    }
+
+    function close() {
+        opened?.source.dispose();
+        opened?.mask?.dispose();
+        opened = null;
+    }
+
+    /**
+     * Lends `use` the layer's `size` on the stage and `imageAt(side)`, whose result the caller
+     * releases. Calls take turns, so that none closes the source under another.
+     */
+    function withPhoto(layer, use) {
+        const turn = queue.then(async () => {
+            const images = await open(layer);
+            const key = JSON.stringify(omit(layer, 'transform', 'processedUri'));
+            const size = sizes(key, () => processor.plan(layer, images, { side: STAGE.w }).size);
+            const imageAt = (side) =>
+                results(key + side, () => shared(processor.process(layer, images, side))).hold();
+            return use({ size, imageAt });
+        });
+        queue = turn.catch(() => {});
+        return turn;
+    }
+
+    return { withPhoto };
+}
