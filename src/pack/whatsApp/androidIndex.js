@@ -10,6 +10,14 @@ const lineOf = (kind, row) =>
             .map(([column, value]) => `${column}=${encodeURIComponent(value)}`),
     ].join('\t');
 
+// Duplicates share a file, but a sticker's name is its only key: repeats are served as "7-name".
+const REPEAT_MARK = /^\d+-/;
+const servedName = (stickers, index) => {
+    const { file } = stickers[index];
+    const isFirst = stickers.findIndex((sticker) => sticker.file === file) === index;
+    return isFirst ? file : `${index + 1}-${file}`;
+};
+
 function rowOf(fields) {
     const row = {};
     for (const field of fields) {
@@ -37,9 +45,9 @@ export function writeEntry({ snapshot, retired }) {
             whatsapp_will_not_cache_stickers: 0,
             animated_sticker_pack: Number(snapshot.animated),
         }),
-        ...snapshot.stickers.map((sticker) =>
+        ...snapshot.stickers.map((sticker, index) =>
             lineOf('sticker', {
-                sticker_file_name: sticker.file,
+                sticker_file_name: servedName(snapshot.stickers, index),
                 sticker_emoji: sticker.emojis.join(','),
                 sticker_accessibility_text: sticker.accessibilityText,
             }),
@@ -64,7 +72,7 @@ export function readEntry(text) {
             animated: pack.animated_sticker_pack === '1',
             trayFile: pack.sticker_pack_icon,
             stickers: rows.sticker.map((row) => ({
-                file: row.sticker_file_name,
+                file: row.sticker_file_name.replace(REPEAT_MARK, ''),
                 emojis: row.sticker_emoji.split(','),
                 accessibilityText: row.sticker_accessibility_text ?? null,
             })),

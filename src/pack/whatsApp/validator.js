@@ -16,7 +16,6 @@ const firstBroken = (rules) => rules.find(([holds]) => !holds)?.[1] ?? null;
 function packProblem(snapshot) {
     const { identifier, name, publisher, version, trayFile, stickers } = snapshot;
     const { minStickers, maxStickers, nameUnits, authorUnits } = PACK_LIMITS;
-    const files = filesOfSnapshot(snapshot);
     return firstBroken([
         [SAFE_NAME.test(identifier ?? ''), "The pack's identifier is not valid."],
         [inRange(name.length, 1, nameUnits), `The name must be 1 to ${nameUnits} characters.`],
@@ -30,7 +29,6 @@ function packProblem(snapshot) {
             `A pack must hold ${minStickers} to ${maxStickers} stickers.`,
         ],
         [isNamed(trayFile, '.png'), 'The pack has no tray icon.'],
-        [new Set(files).size === files.length, 'Two stickers share one file.'],
     ]);
 }
 

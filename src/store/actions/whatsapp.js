@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import files from '../../api/files';
 import sharing from '../../api/sharing';
 import whatsAppPublisher from '../../api/whatsAppPublisher';
@@ -8,15 +9,14 @@ import { snapshotProblem } from '../../pack/whatsApp/validator';
 import { writeWastickers } from '../../pack/whatsApp/wastickers';
 import { AppError } from '../../utilities/errors';
 import { countOf } from '../../utilities/text';
-import { selectLibraryStatus, selectPack, selectPackStickers } from '../selectors';
-import { commit, inTurn, tidyFiles } from './library';
-import { packsByIdentifier, serveSnapshot } from './whatsappServing';
+import { selectPack, selectPackStickers } from '../selectors';
+import { inTurn } from './library';
+import { handOffsOf, markSent, refreshWhatsApp } from './whatsappListing';
+import { serveSnapshot } from './whatsappServing';
 
-// Should WhatsApp be slow to list a pack it has just taken, withdrawing the pack would break it.
-const SETTLING_MS = 60_000;
-// By identifier: the packs that WhatsApp's dialog is open on, and when each was last accepted.
-const inDialog = new Set();
-const acceptedAt = new Map();
+export { refreshWhatsApp };
+
+const wasTaken = ({ result }) => result === 'added' || result === 'sent';
 
 /** The pack as WhatsApp would see it, or an AppError saying why WhatsApp would refuse it. */
 async function validSnapshot(state, packId) {
@@ -36,92 +36,43 @@ async function validSnapshot(state, packId) {
     return snapshot;
 }
 
-async function servedEntry(identifier) {
-    const entries = await whatsAppPublisher.served();
-    return entries.find((entry) => entry.snapshot.identifier === identifier);
-}
-
 async function offer(snapshot) {
     try {
-        await serveSnapshot(snapshot, await servedEntry(snapshot.identifier));
-    } catch (error) {
-        const detail = `Free some storage and try again. (${error.message})`;
+        const entries = await whatsAppPublisher.served();
+        const previous = entries.find((entry) => entry.snapshot.identifier === snapshot.identifier);
+        await serveSnapshot(snapshot, previous);
+    } catch {
+        const detail = 'Free some storage on this phone and try again.';
         throw new AppError('notServed', "Couldn't get the pack ready for WhatsApp", detail);
     }
 }
 
-/** Records the version that WhatsApp has been given, or null once it no longer has the pack. */
-const markSent = (packId, version) =>
-    commit((library) => {
-        const pack = library.packs[packId];
-        if (!pack) return;
-        pack.sentVersion = version;
-        if (version !== null) pack.lastPublishedAt = new Date().toISOString();
+const handOver = (packId) => async (dispatch, getState) => {
+    const snapshot = await dispatch(
+        inTurn(async () => {
+            const valid = await validSnapshot(getState(), packId);
+            if (whatsAppPublisher.keepsReading) await offer(valid);
+            return valid;
+        }),
+    );
+    const outcome = await whatsAppPublisher.add(snapshot).catch(() => {
+        throw new AppError('handOffFailed', "Couldn't open WhatsApp", 'Please try again.');
     });
-
-const isSettled = (identifier) =>
-    !inDialog.has(identifier) && Date.now() - (acceptedAt.get(identifier) ?? 0) > SETTLING_MS;
-
-// The badge goes first: only a served pack is ever asked about again.
-const reconcile = (identifier) => async (dispatch, getState) => {
-    const listed = await whatsAppPublisher.isListed(identifier);
-    if (listed === null || inDialog.has(identifier)) return;
-    const pack = packsByIdentifier(getState()).get(identifier);
-    if (pack && listed !== (pack.sentVersion != null)) {
-        await dispatch(markSent(pack.id, listed ? pack.publishedVersion : null));
+    if (wasTaken(outcome)) {
+        handOffsOf(getState).acceptedAt.set(snapshot.identifier, Date.now());
+        // WhatsApp has the pack even if the badge cannot be stored.
+        await dispatch(markSent(packId, snapshot.version)).catch(noop);
     }
-    if (listed) return;
-    await dispatch(inTurn(() => isSettled(identifier) && whatsAppPublisher.withdraw(identifier)));
-};
-
-// The user is back in our app, so WhatsApp is no longer halfway through an earlier version.
-const releaseRetired = () =>
-    inTurn(async () => {
-        for (const { snapshot, retired } of await whatsAppPublisher.served()) {
-            if (retired.length > 0) await serveSnapshot(snapshot);
-        }
-    });
-
-/**
- * Asks WhatsApp which packs it still has, corrects the badges, and stops serving the rest.
- * It never rejects: whatever fails stays as it was until the next time.
- */
-export const refreshWhatsApp = () => async (dispatch, getState) => {
-    if (!whatsAppPublisher.keepsReading || selectLibraryStatus(getState()) !== 'ready') return;
-    try {
-        for (const { snapshot } of await whatsAppPublisher.served()) {
-            await dispatch(reconcile(snapshot.identifier));
-        }
-        await dispatch(releaseRetired());
-    } catch {
-        return;
-    }
-    await dispatch(tidyFiles());
+    return outcome;
 };
 
 export const addToWhatsApp = (packId) => async (dispatch, getState) => {
+    const { inDialog } = handOffsOf(getState);
     const identifier = selectPack(getState(), packId)?.whatsappIdentifier;
-    let outcome;
     inDialog.add(identifier);
-    try {
-        const snapshot = await dispatch(
-            inTurn(async () => {
-                const valid = await validSnapshot(getState(), packId);
-                if (whatsAppPublisher.keepsReading) await offer(valid);
-                return valid;
-            }),
-        );
-        outcome = await whatsAppPublisher.add(snapshot);
-        if (outcome.result === 'added' || outcome.result === 'sent') {
-            acceptedAt.set(identifier, Date.now());
-            // WhatsApp has the pack even if the badge cannot be stored.
-            await dispatch(markSent(packId, snapshot.version)).catch(() => {});
-            return outcome;
-        }
-    } finally {
-        inDialog.delete(identifier);
-    }
-    await dispatch(refreshWhatsApp());
+    const outcome = await dispatch(handOver(packId)).finally(() => inDialog.delete(identifier));
+    // Stops serving a pack that was offered and not taken.
+    if (!wasTaken(outcome)) await dispatch(refreshWhatsApp());
     return outcome;
 };
 

@@ -1,6 +1,7 @@
 // On Android, WhatsApp goes on reading an added pack from our provider. It is served the pack's
 // last valid state, which outlives both the pack and edits that WhatsApp would refuse.
 import difference from 'lodash/difference';
+import uniq from 'lodash/uniq';
 import files from '../../api/files';
 import whatsAppPublisher from '../../api/whatsAppPublisher';
 import { filesOfSnapshot, snapshotOf } from '../../pack/whatsApp/snapshot';
@@ -12,7 +13,7 @@ const filesOfEntry = (entry) => [...filesOfSnapshot(entry.snapshot), ...entry.re
 /** Serves a valid snapshot in place of `previous`, whose files stay readable for now. */
 export async function serveSnapshot(snapshot, previous) {
     const before = previous ? filesOfEntry(previous) : [];
-    const entry = { snapshot, retired: difference(before, filesOfSnapshot(snapshot)) };
+    const entry = { snapshot, retired: uniq(difference(before, filesOfSnapshot(snapshot))) };
     await whatsAppPublisher.serve(entry);
     return entry;
 }
