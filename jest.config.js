@@ -20,7 +20,7 @@ const domain = {
             { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
         ],
     },
-    transformIgnorePatterns: ['/node_modules/(?!(emoji-regex|nanoid)/)'],
+    transformIgnorePatterns: ['/node_modules/(?!(emoji-regex|image-meta|nanoid)/)'],
 };
 
 const phone = (platform) => ({

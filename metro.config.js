@@ -1,4 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { checkWeights } = require('./scripts/checkWeights');
+
+checkWeights();
 
 const config = getDefaultConfig(__dirname);
 

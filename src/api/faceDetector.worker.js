@@ -1,11 +1,11 @@
 import { NetInput, nets, tf } from '@vladmandic/face-api';
 import landmarksManifest from '@vladmandic/face-api/model/face_landmark_68_model-weights_manifest.json';
 import boxesManifest from '@vladmandic/face-api/model/ssd_mobilenetv1_model-weights_manifest.json';
-import { LEAST_SCORE } from '../photo/faces/search';
 import { answerQuestions } from './workerCalls';
 
 const BOXES_SIDE = 512;
 const LANDMARKS_SIDE = 112;
+const LEAST_SCORE = 0.6;
 
 let photo;
 

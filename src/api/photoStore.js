@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import {
@@ -11,6 +11,7 @@ import { rewriteInSrgb } from '../photo/intake/srgb';
 import { PHOTO_LIMITS } from '../photo/layer';
 import files from './files';
 import graphics from './graphics';
+import { phoneWriteFailure } from './storageSpace';
 
 const LARGEST = { maxWidth: PHOTO_LIMITS.sourceSide, maxHeight: PHOTO_LIMITS.sourceSide };
 const SAVE_FORMATS = { jpg: 'jpeg', png: 'png' };
@@ -40,13 +41,23 @@ async function readUpright(asset, extension) {
     try {
         copy = await writeUpright(asset, extension);
         return await copy.bytes();
-    } catch {
+    } catch (error) {
+        const failure = phoneWriteFailure(error, asset.fileSize ?? 0);
+        if (failure.code === 'noSpace') throw failure;
         throw unreadablePhoto(
             "The file is damaged, or this phone can't read its format. Choose another photo.",
         );
     } finally {
         copy?.delete();
     }
+}
+
+/** The picker's copy still says where the photo was taken. */
+function discardCopy({ uri }) {
+    // For a file of unknown type, Android's picker makes no copy and names the user's own.
+    if (!uri.startsWith(Paths.cache.uri)) return;
+    const copy = new File(uri);
+    if (copy.exists) copy.delete();
 }
 
 const photoStore = {
@@ -59,9 +70,7 @@ const photoStore = {
             const { bytes, ...size } = rewriteInSrgb(await graphics.load(), upright, extension);
             return { sourceUri: await files.write(extension, bytes), ...size };
         } finally {
-            // The picker's copy still says where the photo was taken.
-            const picked = new File(asset.uri);
-            if (picked.exists) picked.delete();
+            discardCopy(asset);
         }
     },
 };

@@ -15,7 +15,7 @@ const EVERY_BROWSER_READS = ['jpg', 'png', 'webp', 'gif', 'bmp'];
 const MIME_TYPES = { jpg: 'image/jpeg', png: 'image/png' };
 
 async function decode(bytes, { format, cmyk }) {
-    // Browsers ignore a CMYK profile and show garish colours. Skia applies it.
+    // Chromium gives a CMYK photo a purple cast. Skia applies the file's profile.
     const rgb = cmyk ? rewriteInSrgb(await graphics.load(), bytes, 'png').bytes : bytes;
     try {
         return await createImageBitmap(new Blob([rgb]));

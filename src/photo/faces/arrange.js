@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { AppError } from '../../utilities/errors';
 
-export const MAX_FACES = 20;
+const MAX_FACES = 20;
 
 /** The largest faces that a photo may have boxed, from left to right. */
 export function arrangeFaces(faces) {

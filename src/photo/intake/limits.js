@@ -31,4 +31,4 @@ export const storedSize = ({ width, height }) =>
         : { width, height };
 
 /** Cameras' formats stay compact; any other may be transparent, which only PNG keeps. */
-export const storedExtension = (format) => (/jpe?g|hei[cf]/i.test(format) ? 'jpg' : 'png');
+export const storedExtension = (format) => (/jpe?g|hei[cf]|dng/i.test(format) ? 'jpg' : 'png');

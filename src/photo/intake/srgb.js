@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { drawnImage, scoped, sizeOf, TILE } from '../skia';
+import { drawnImage, recorded, scoped, sizeOf, TILE } from '../skia';
 import { damagedPhoto, JPEG_QUALITY } from './limits';
 
 const NEAREST = 0;
@@ -13,11 +13,9 @@ const TILE_SIDE = 2048;
  */
 function drawTile(Skia, canvas, image, tile) {
     scoped((own) => {
-        const recorder = own(Skia.PictureRecorder());
-        recorder
-            .beginRecording(Skia.XYWHRect(0, 0, tile.width, tile.height))
-            .drawImage(image, -tile.x, -tile.y);
-        const picture = own(recorder.finishRecordingAsPicture());
+        const picture = own(
+            recorded(Skia, tile, (tiled) => tiled.drawImage(image, -tile.x, -tile.y)),
+        );
         const paint = own(Skia.Paint());
         paint.setShader(own(picture.makeShader(TILE.clamp, TILE.clamp, NEAREST)));
         canvas.save();

@@ -1,22 +1,18 @@
-import { drawnImage, drawStretched, scoped } from '../skia';
+import { drawnImage, drawnPixels, drawStretched, scoped } from '../skia';
 
-const COLOR = { alpha8: 1, rgba8888: 4 };
-const PREMULTIPLIED = 2;
+const ALPHA_ONLY = { colorType: 1, alphaType: 2 };
 const SURVEY_SIDE = 64;
 // Empty scenes leave under 0.2% of a mask this sure, and subjects over 6%.
 const SURE = 0.9 * 255;
 const LEAST_SURE_SHARE = 0.01;
 
-const decode = (Skia, own, bytes) =>
-    own(Skia.Image.MakeImageFromEncoded(own(Skia.Data.fromBytes(bytes))));
-
 /** Opaque RGBA pixels of `region` of the photo, at the size that `sizeFor(region's size)` asks. */
 export function regionPixels(Skia, photoBytes, region, sizeFor) {
     return scoped((own) => {
-        const photo = decode(Skia, own, photoBytes);
+        const photo = own(Skia.Image.MakeImageFromEncoded(own(Skia.Data.fromBytes(photoBytes))));
         const { x, y, w, h } = region ?? { x: 0, y: 0, w: photo.width(), h: photo.height() };
         const size = sizeFor({ width: w, height: h });
-        const image = drawnImage(Skia, size, (canvas) => {
+        const rgba = drawnPixels(Skia, size, (canvas) => {
             canvas.clear(Skia.Color('white'));
             canvas.scale(size.width / w, size.height / h);
             drawStretched(canvas, photo, {
@@ -26,8 +22,7 @@ export function regionPixels(Skia, photoBytes, region, sizeFor) {
                 height: photo.height(),
             });
         });
-        const layout = { ...size, colorType: COLOR.rgba8888, alphaType: PREMULTIPLIED };
-        return { rgba: own(image).readPixels(0, 0, layout), ...size };
+        return { rgba, ...size };
     });
 }
 
@@ -47,7 +42,7 @@ export function holdsSubject(coverage, { width, height }) {
 /** A PNG whose alpha is `coverage`, one byte a pixel. */
 export function maskPng(Skia, coverage, { width, height }) {
     return scoped((own) => {
-        const layout = { width, height, colorType: COLOR.alpha8, alphaType: PREMULTIPLIED };
+        const layout = { width, height, ...ALPHA_ONLY };
         const alpha = own(Skia.Image.MakeImage(layout, own(Skia.Data.fromBytes(coverage)), width));
         const mask = drawnImage(Skia, layout, (canvas) => canvas.drawImage(alpha, 0, 0));
         return own(mask).encodeToBytes();
