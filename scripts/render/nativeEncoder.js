@@ -13,7 +13,7 @@ export function buildNativeEncoder(name = 'webp-encoder', cmakeOptions = []) {
     if (process.platform !== 'linux' || !ABI) {
         throw new Error("The C encoder links Skia's Android archive, so it needs 64-bit Linux.");
     }
-    const folder = path.join(ROOT, '.cache', name);
+    const folder = path.join(ROOT, 'node_modules/.cache', name);
     const source = path.join(ROOT, 'modules/webp-encoder/android');
     const cmake = (...options) => execFileSync('cmake', options, { stdio: [0, 'ignore', 2] });
     cmake('-S', source, '-B', folder, `-DANDROID_ABI=${ABI}`, ...cmakeOptions);

@@ -1,4 +1,5 @@
 // The WebP container, as RFC 9649 describes it.
+import { concatBytes } from '../../utilities/bytes';
 
 const RIFF_HEADER = 12;
 const CHUNK_HEADER = 8;
@@ -49,19 +50,9 @@ function chunksOfFile(bytes) {
     return chunksIn(bytes.subarray(RIFF_HEADER));
 }
 
-function join(parts) {
-    const joined = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-    let at = 0;
-    for (const part of parts) {
-        joined.set(part, at);
-        at += part.length;
-    }
-    return joined;
-}
-
 /** The chunks of a still WebP file that an animation frame holds. */
 export const pictureOf = (still) =>
-    join(
+    concatBytes(
         chunksOfFile(still)
             .filter(({ tag }) => PICTURE_CHUNKS.includes(tag))
             .map(({ whole }) => whole),
@@ -72,7 +63,7 @@ export function writeAnimation(frames, { side, loop, opaque }) {
     const header = (tag, size) => [...tagBytes(tag), ...numberBytes(size, 4)];
     const extent = [...numberBytes(side - 1, 3), ...numberBytes(side - 1, 3)];
     const size = frames.reduce((sum, { picture }) => sum + storedSize(picture), ANIMATION_OVERHEAD);
-    return join([
+    return concatBytes([
         header('RIFF', size - CHUNK_HEADER),
         tagBytes('WEBP'),
         header('VP8X', CANVAS_FIELDS),

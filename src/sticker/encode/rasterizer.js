@@ -1,21 +1,26 @@
+import { scoped } from '../../photo/skia';
 import { STICKER_SIDE } from '../record';
 
-// Skia's enumerations, which domain code cannot import. They are the same on every platform.
-const RGBA_8888 = 4;
+// Skia's ColorType and AlphaType, which domain code cannot import.
+const FRAME = { width: STICKER_SIDE, height: STICKER_SIDE, colorType: 4 };
 const PREMULTIPLIED = 2;
 const STRAIGHT = 3;
 
-export function pngOf(surface) {
-    const image = surface.makeImageSnapshot();
-    try {
-        return image.encodeToBytes();
-    } finally {
-        image.dispose();
-    }
+/** On the CPU, so that every device gives the same frames, also while the app is in the background. */
+function premultipliedSurface(Skia) {
+    const surface = Skia.Surface.Make(STICKER_SIDE, STICKER_SIDE);
+    const { CanvasKit } = surface;
+    if (!CanvasKit) return surface;
+    // In a browser that one is not premultiplied, and Skia draws on it several times slower.
+    const info = { ...surface.ref.imageInfo(), alphaType: CanvasKit.AlphaType.Premul };
+    const faster = surface.ref.makeSurface({ ...info, colorSpace: CanvasKit.ColorSpace.SRGB });
+    surface.dispose();
+    return new surface.constructor(CanvasKit, faster);
 }
 
 /** Turns a frame's picture into pixels, on one surface that is reused. */
-export function createRasterizer(Skia, surface = Skia.Surface.Make(STICKER_SIDE, STICKER_SIDE)) {
+export function createRasterizer(Skia) {
+    const surface = premultipliedSurface(Skia);
     const canvas = surface.getCanvas();
     const nothing = Skia.Color('#00000000');
 
@@ -26,13 +31,7 @@ export function createRasterizer(Skia, surface = Skia.Surface.Make(STICKER_SIDE,
 
     const reader = (alphaType) => (picture) => {
         paint(picture);
-        const side = STICKER_SIDE;
-        return canvas.readPixels(0, 0, {
-            width: side,
-            height: side,
-            colorType: RGBA_8888,
-            alphaType,
-        });
+        return canvas.readPixels(0, 0, { ...FRAME, alphaType });
     };
 
     return {
@@ -40,7 +39,8 @@ export function createRasterizer(Skia, surface = Skia.Surface.Make(STICKER_SIDE,
         premultipliedPixels: reader(PREMULTIPLIED),
         png(picture) {
             paint(picture);
-            return pngOf(surface);
+            return scoped((own) => own(surface.makeImageSnapshot()).encodeToBytes());
         },
+        dispose: () => surface.dispose(),
     };
 }

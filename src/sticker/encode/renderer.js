@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import { scoped } from '../../photo/skia';
 import { breathe } from '../../utilities/breathe';
 import { AppError, throwIfCancelled } from '../../utilities/errors';
 import { createPacer } from '../../utilities/pacer';
@@ -26,14 +27,7 @@ function createGate(count) {
 }
 
 /** Records one frame for `use`, and disposes of it afterwards. */
-export function withFrame(scene, timeMs, use) {
-    const picture = scene.record(timeMs);
-    try {
-        return use(picture);
-    } finally {
-        picture.dispose();
-    }
-}
+export const withFrame = (scene, timeMs, use) => scoped((own) => use(own(scene.record(timeMs))));
 
 /**
  * `prepare(design)` makes a scene. `encoder.encode(premultipliedPixels, recipe)` makes a still WebP

@@ -1,3 +1,5 @@
+const LEEWAY = 0.02;
+
 /** The evenly spaced moments that show `lengthMs` of a scene at `fps`. */
 export function momentsOf(scene, fps, lengthMs = scene.durationMs) {
     const count = Math.max(2, Math.round((lengthMs * fps) / 1000));
@@ -17,7 +19,10 @@ export function momentsOf(scene, fps, lengthMs = scene.durationMs) {
 export async function timelineOf(scene, { fps, oneCycle }, pace) {
     const cycleMs = scene.durationMs / scene.cycles;
     const frames = [];
-    for (const moment of momentsOf(scene, fps, oneCycle ? cycleMs : scene.durationMs)) {
+    // Where it hardly changes the rate, a cycle gets a whole number of frames, so that poses recur.
+    const evenFps = (Math.round((cycleMs * fps) / 1000) * 1000) / cycleMs;
+    const rate = Math.abs(evenFps / fps - 1) <= LEEWAY ? evenFps : fps;
+    for (const moment of momentsOf(scene, rate, oneCycle ? cycleMs : scene.durationMs)) {
         await pace();
         const pose = scene.poseKey(moment.timeMs);
         const last = frames[frames.length - 1];

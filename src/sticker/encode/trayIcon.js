@@ -1,30 +1,18 @@
+import { drawnImage, drawStretched, scoped, sizeOf, sizeWithin } from '../../photo/skia';
 import { AppError } from '../../utilities/errors';
 import { FILE_LIMITS } from './limits';
-import { pngOf } from './rasterizer';
 
-// Skia's FilterMode and MipmapMode. Without mipmaps, shrinking a photo this far leaves only noise.
-const LINEAR = 1;
+const SIDE = FILE_LIMITS.traySide;
 
 /** Centres an encoded image in the tray's square. Even uncompressed, that is within its limit. */
-export function drawTrayIcon(Skia, imageBytes) {
-    const data = Skia.Data.fromBytes(imageBytes);
-    const image = Skia.Image.MakeImageFromEncoded(data);
-    const side = FILE_LIMITS.traySide;
-    const surface = Skia.Surface.Make(side, side);
-    try {
+export const drawTrayIcon = (Skia, imageBytes) =>
+    scoped((own) => {
+        const image = Skia.Image.MakeImageFromEncoded(own(Skia.Data.fromBytes(imageBytes)));
         if (!image) throw new AppError('unreadableImage', "Couldn't read this picture");
-        const whole = Skia.XYWHRect(0, 0, image.width(), image.height());
-        const scale = side / Math.max(whole.width, whole.height);
-        const width = Math.max(1, whole.width * scale);
-        const height = Math.max(1, whole.height * scale);
-        const place = Skia.XYWHRect((side - width) / 2, (side - height) / 2, width, height);
-        const canvas = surface.getCanvas();
-        canvas.clear(Skia.Color('#00000000'));
-        canvas.drawImageRectOptions(image, whole, place, LINEAR, LINEAR);
-        return pngOf(surface);
-    } finally {
-        image?.dispose();
-        data.dispose();
-        surface.dispose();
-    }
-}
+        const { width, height } = sizeWithin(sizeOf(own(image)), SIDE);
+        const [x, y] = [width, height].map((length) => Math.floor((SIDE - length) / 2));
+        const icon = drawnImage(Skia, { width: SIDE, height: SIDE }, (canvas) =>
+            drawStretched(canvas, image, { x, y, width, height }),
+        );
+        return own(icon).encodeToBytes();
+    });
