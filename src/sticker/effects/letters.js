@@ -8,12 +8,12 @@ import {
     hump,
     inTurn,
     jitter,
-    noise,
     release,
     sine,
     spring,
     squashed,
     stepOf,
+    wrapped,
 } from './curves';
 import { DIRECTIONS } from './params';
 
@@ -22,20 +22,30 @@ const AT_REST = {};
 /** Longer text passes a motion along faster, but each letter keeps enough frames to show it. */
 const turnLength = (count) => Math.max(0.3, 1.3 / (count + 1));
 
+/** Puts a part on the curve `heightAt(u)`. A photo's strips also follow its slope, so they meet. */
+function onCurve({ u, count, box, letters }, heightAt) {
+    if (letters) return { y: heightAt(u) };
+    const [left, right] = [heightAt(u - 1 / count), heightAt(u + 1 / count)];
+    return { y: (left + right) / 2, slope: (right - left) / box.w };
+}
+
 /** Letters or words move on their own. A photo moves as one, or in `tiles`: [columns, rows]. */
 export const LETTERS = [
     {
         id: 'wave',
         name: 'Wave',
         directions: DIRECTIONS.sideways,
-        tiles: [40, 1],
-        each: (phase, { u, size }, { amount, sign }) => ({
-            y: 0.16 * amount * size * sine(phase - 0.55 * sign * u - 0.125 * sign),
-        }),
+        tiles: [20, 1],
+        each: (phase, part, { amount, sign }) =>
+            onCurve(
+                part,
+                (u) => 0.16 * amount * part.size * sine(phase - sign * (0.55 * u + 0.125)),
+            ),
     },
     {
         id: 'jump',
         name: 'Jump',
+        overlaps: true,
         cycleMs: 1400,
         directions: DIRECTIONS.reading,
         tiles: [3, 1],
@@ -44,7 +54,7 @@ export const LETTERS = [
             if (t === 0 || t === 1) return AT_REST;
             const air = during(t, 0, 0.7);
             const squash = 0.14 * hump(air) - 0.24 * hump(during(t, 0.7, 1));
-            return { y: -0.42 * amount * size * arc(air), ...squashed(amount * squash) };
+            return { y: -0.34 * amount * size * arc(air), ...squashed(amount * squash) };
         },
     },
     {
@@ -52,17 +62,19 @@ export const LETTERS = [
         name: 'Dance',
         cycleMs: 900,
         each(phase, { index, size }, { amount }) {
-            const beat = (index % 2 ? -1 : 1) * sine(phase);
+            const beat = sine(phase);
+            const hop = Math.max(0, index % 2 ? -beat : beat);
             return {
-                turn: 12 * amount * beat * (size > 150 ? 0.7 : 1),
-                y: -0.16 * amount * size * Math.max(0, beat),
-                ...squashed(0.08 * amount * (2 * Math.abs(beat) - 1)),
+                skew: 0.26 * amount * beat,
+                y: -0.15 * amount * size * hop,
+                ...squashed(0.1 * amount * (hop - 0.6 * cosine(phase) ** 2)),
             };
         },
     },
     {
         id: 'scatter',
         name: 'Scatter',
+        overlaps: true,
         cycleMs: 1600,
         tiles: [4, 4],
         each(phase, { index, size, u, v }, { amount }) {
@@ -80,14 +92,19 @@ export const LETTERS = [
     {
         id: 'domino',
         name: 'Domino',
+        overlaps: true,
         cycleMs: 1800,
         directions: DIRECTIONS.reading,
         tiles: [5, 1],
-        each(phase, { count }, { amount, sign }, rank) {
+        each(phase, { count, size, box }, { amount, sign }, rank) {
             const fallen = inTurn(during(phase, 0.1, 0.62), rank, count, 0.35) ** 2;
             const lean = fallen * release(during(phase, 0.7, 1), 1.25);
             if (!lean) return AT_REST;
-            return { turn: sign * 30 * amount * lean, scale: 1 - 0.15 * lean, pivotY: 1 };
+            return {
+                turn: sign * 34 * amount * lean * Math.min(1, size / box.h),
+                scale: 1 - 0.15 * lean,
+                pivotY: 1,
+            };
         },
     },
     {
@@ -108,34 +125,37 @@ export const LETTERS = [
         id: 'accordion',
         name: 'Accordion',
         tiles: [6, 1],
-        each(phase, { x, index }, { amount }) {
+        each(phase, { x, index, size, box }, { amount }) {
             const shut = 0.3 * amount * hump(phase) ** 2;
             return {
                 x: -x * shut,
                 scaleX: 1 - shut,
                 scaleY: 1 + 0.4 * shut,
-                turn: (index % 2 ? 24 : -24) * shut,
+                turn: (index % 2 ? 24 : -24) * shut * Math.min(1, size / box.h) ** 2,
             };
         },
     },
     {
         id: 'magnify',
         name: 'Magnify',
+        overlaps: true,
         cycleMs: 1500,
         directions: DIRECTIONS.sideways,
-        each(phase, { u, size, box }, { amount, sign }) {
+        each(phase, { u, y, size, box }, { amount, sign }) {
             const offset = (u - sign * (3.4 * phase - 1.7)) / 0.7;
             const under = hump((offset + 1) / 2) ** 2;
             if (!under) return AT_REST;
             return {
-                scale: 1 + 0.5 * amount * under * Math.min(1, size / box.w),
-                x: 0.5 * amount * size * (offset + 0.1 * sign) * under,
+                scale: 1 + 0.42 * amount * under * Math.min(1, size / box.w),
+                x: 0.7 * amount * size * (offset + 0.1 * sign) * under,
+                y: 0.2 * amount * y * under,
             };
         },
     },
     {
         id: 'cartwheel',
         name: 'Cartwheel',
+        overlaps: true,
         cycleMs: 1800,
         directions: DIRECTIONS.reading,
         tiles: [2, 2],
@@ -169,31 +189,30 @@ export const LETTERS = [
     {
         id: 'equalizer',
         name: 'Equalizer',
-        cycleMs: 1000,
+        overlaps: true,
         tiles: [7, 1],
         each(phase, { index }, { amount }) {
-            const level = sine((index % 3 ? 1 : 2) * phase + noise(index, 5));
-            return { scaleY: 1 + amount * (0.06 + 0.24 * level), pivotY: 1 };
+            const beat = stepOf(phase, 3);
+            const level =
+                hump(wrapped(3 * phase)) * (wrapped(0.618 * index + 0.4 * beat + 0.9) - 0.5);
+            return level ? { scaleY: 1 + 0.8 * amount * level, pivotY: 1 } : AT_REST;
         },
     },
     {
         id: 'arch',
         name: 'Arch',
         cycleMs: 1400,
-        tiles: [40, 1],
-        each(phase, { u, size, count, box }, { amount, w }) {
+        tiles: [20, 1],
+        each(phase, part, { amount, w }) {
             const bend = amount * sine(phase);
-            const isStrip = box.h > 8 * box.w && count > 20;
-            return {
-                y: 0.13 * w * bend * (u * u - 0.45),
-                turn: isStrip ? 0 : 24 * bend * u,
-                scaleY: 1 + (0.05 * bend * size) / Math.max(size, box.h),
-            };
+            const pose = onCurve(part, (u) => 0.13 * w * bend * (u * u - 0.45));
+            return part.letters ? { ...pose, turn: 24 * bend * part.u } : pose;
         },
     },
     {
         id: 'chant',
         name: 'Chant',
+        overlaps: true,
         cycleMs: 1500,
         unit: 'word',
         directions: DIRECTIONS.reading,

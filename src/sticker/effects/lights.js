@@ -83,7 +83,7 @@ export const LIGHTS = [
             const glow = 7 * amount * level;
             return [
                 { solid: PINK, grow: glow, blur: 2 + glow },
-                { outline: '#F0148C', fill: WHITE },
+                { outline: '#F0148C', fill: WHITE, tints: 'letters' },
             ];
         },
     },
@@ -100,7 +100,7 @@ export const LIGHTS = [
             const streak = (start, end) =>
                 band(front - start * width, front - end * width, context, 0.45);
             const overlay = context.standOut(WHITE, GOLD);
-            return [PLAIN, { overlay, clip: [streak(1, 0), streak(1.55, 1.25)] }];
+            return [PLAIN, { overlay, tints: 'all', clip: [streak(1, 0), streak(1.55, 1.25)] }];
         },
     },
     {
@@ -136,7 +136,7 @@ export const LIGHTS = [
         id: 'flame',
         name: 'Flame',
         cycleMs: 1000,
-        largest: 0.86,
+        headroom: 70,
         whole(phase, { amount }) {
             const lick = (level, shift) => (u) =>
                 level -
@@ -144,8 +144,8 @@ export const LIGHTS = [
                     amount *
                     (Math.abs(sine(1.1 * u + phase + shift)) + 0.6 * sine(3.1 * u - 2 * phase));
             return [
-                { fill: '#FFF27A' },
-                { overlay: '#FFB01F', clip: [below(lick(0, 0))] },
+                { fill: '#FFF27A', tints: 'letters' },
+                { overlay: '#FFB01F', tints: 'letters', clip: [below(lick(0, 0))] },
                 { overlay: '#FF5A1F', clip: [below(lick(0.62, 0.3))] },
             ];
         },
@@ -168,8 +168,8 @@ export const LIGHTS = [
         name: 'Disco',
         tiles: [4, 4],
         each(phase, { index }, { amount }) {
-            const beat = stepOf(phase, 3);
-            const thump = wrapped(phase * 3 + 1e-4) < 0.34 && (index + beat) % 2 === 0;
+            const beat = stepOf(phase + 1 / 6, 3);
+            const thump = stepOf(3 * phase + 0.5, 3) === 0 && (index + beat) % 2 === 0;
             return {
                 fill: colorAt(PARTY, index + 2 * beat + Math.floor(index / 4)),
                 scale: thump ? 1 + 0.12 * amount : 1,
@@ -186,7 +186,7 @@ export const LIGHTS = [
                 level + 0.1 * amount * sine(0.8 * u + 2 * way * phase + shift);
             return [
                 PLAIN,
-                { overlay: standOut(CYAN, GREEN), clip: [below(surface(0, 1))] },
+                { overlay: standOut(CYAN, GREEN), tints: 'all', clip: [below(surface(0, 1))] },
                 {
                     overlay: standOut(BLUE, VIOLET),
                     clip: [below((u) => 0.14 + surface(0.4, -1)(u))],
@@ -255,7 +255,10 @@ export const LIGHTS = [
             const search = during(phase, 0.2, 0.92);
             const radius = mix(Math.hypot(w, h) / 2, (0.12 + 0.1 * amount) * Math.max(w, h), dark);
             const [u, v] = [-0.65 * sign * sine(search), -0.45 * sine(2 * search)];
-            return [{ fill: '#565A8C' }, { clip: [disc(u * dark, v * dark, radius, context)] }];
+            return [
+                { fill: '#565A8C', tints: 'all' },
+                { clip: [disc(u * dark, v * dark, radius, context)] },
+            ];
         },
     },
 ];

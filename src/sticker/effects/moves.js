@@ -187,12 +187,14 @@ export const MOVES = [
     {
         id: 'waddle',
         name: 'Waddle',
-        whole(phase, { amount }) {
-            const rock = sine(phase);
-            const thud = Math.abs(cosine(phase)) ** 8;
+        cycleMs: 1600,
+        whole(phase, { amount, span }) {
+            const rock = sine(3 * phase);
+            const thud = Math.abs(cosine(3 * phase)) ** 8;
             return {
+                x: 0.1 * amount * span * sine(phase),
                 ...squashed(-0.07 * amount * thud),
-                turn: 9 * amount * rock,
+                turn: 7 * amount * rock,
                 pivotX: 0.8 * Math.sign(rock) * (1 - thud),
             };
         },

@@ -3,8 +3,8 @@ import { BLUE, colorAt, CYAN, GOLD, ORANGE, PARTY, PINK, RED, VIOLET, WHITE } fr
 import { cosine, during, easeOut, hump, jitter, mix, noise, sine, stepOf, wrapped } from './curves';
 import { DIRECTIONS } from './params';
 
-// A step of the golden ratio spreads any number of particles evenly, with no visible pattern.
-const GOLDEN = 0.618034;
+// Steps of these two spread any number of particles evenly in time and space, with no pattern.
+const [AGE_STEP, PLACE_STEP] = [0.754878, 0.56984];
 
 /** Grows in and shrinks away, so that a particle never jumps back to its start. */
 const presence = (life) => Math.min(1, 3.5 * hump(life));
@@ -16,7 +16,7 @@ const presence = (life) => Math.min(1, 3.5 * hump(life));
 const swarm = (count, size, describe) => (phase, context) => {
     const total = Math.round(count * (0.4 + 0.6 * context.amount));
     return range(total).map((at) => {
-        const life = wrapped(phase + at * GOLDEN);
+        const life = wrapped(phase + at * AGE_STEP);
         const particle = describe(life, (2 * (at + 0.5)) / total - 1, at, context);
         const own = size * (0.8 + 0.2 * context.amount) * mix(0.65, 1.1, noise(at, 11));
         return { ...particle, size: own * (particle.scale ?? presence(life)) };
@@ -25,7 +25,7 @@ const swarm = (count, size, describe) => (phase, context) => {
 
 /** A particle that crosses only a stretch of the field, and so can go slowly in a short loop. */
 const drifting = (life, at, sign, stretch) =>
-    sign * (mix(-1, 1 - stretch, wrapped(at * 0.41 + 0.2)) + stretch * life);
+    sign * (mix(-1, 1 - stretch, wrapped(at * PLACE_STEP)) + stretch * life);
 
 function firework(phase, { amount }) {
     const centres = [
@@ -44,7 +44,7 @@ function firework(phase, { amount }) {
                 u: u + reach * sine(ray / 20),
                 v: v - reach * cosine(ray / 20),
                 turn: ray * 18,
-                size: (ray % 2 ? 16 : 54) * hump(life ** 0.7),
+                size: (ray % 2 ? 22 : 70) * hump(life ** 0.7),
             };
         });
     });
@@ -55,8 +55,9 @@ export const PARTICLES = [
     {
         id: 'hearts',
         name: 'Hearts',
+        largest: 0.78,
         directions: DIRECTIONS.rising,
-        particles: swarm(12, 92, (life, lane, at, { sign }) => ({
+        particles: swarm(15, 96, (life, lane, at, { sign }) => ({
             shape: 'heart',
             color: at % 3 ? RED : PINK,
             behind: Math.abs(lane) < 0.6,
@@ -69,7 +70,7 @@ export const PARTICLES = [
         id: 'confetti',
         name: 'Confetti',
         directions: DIRECTIONS.falling,
-        particles: swarm(34, 36, (life, lane, at, { sign }) => ({
+        particles: swarm(34, 44, (life, lane, at, { sign }) => ({
             shape: at % 4 ? 'paper' : 'dot',
             color: colorAt(PARTY, at),
             behind: at % 3 > 0,
@@ -98,7 +99,7 @@ export const PARTICLES = [
         id: 'snow',
         name: 'Snow',
         cycleMs: 1600,
-        particles: swarm(18, 54, (life, lane, at) => ({
+        particles: swarm(16, 62, (life, lane, at) => ({
             shape: 'snowflake',
             color: WHITE,
             behind: at % 3 > 0,
@@ -142,6 +143,7 @@ export const PARTICLES = [
     {
         id: 'music',
         name: 'Music',
+        largest: 0.74,
         directions: DIRECTIONS.sideways,
         whole: (phase, { amount }) => ({ turn: 2.5 * amount * sine(phase) }),
         particles: swarm(8, 96, (life, lane, at, { sign }) => ({
@@ -173,6 +175,8 @@ export const PARTICLES = [
     {
         id: 'dizzy',
         name: 'Dizzy',
+        largest: 0.94,
+        headroom: 110,
         cycleMs: 1200,
         directions: DIRECTIONS.turning,
         whole: (phase, { amount }) => ({
@@ -188,7 +192,7 @@ export const PARTICLES = [
                     color: GOLD,
                     behind: near < 0,
                     u: 0.9 * sine(angle),
-                    v: -Math.min(0.72, h / 440) + 0.2 * near - 0.08 * sine(angle),
+                    v: -Math.min(0.8, 0.15 + h / 480) + 0.14 * near - 0.06 * sine(angle),
                     size: (50 + 26 * amount) * (1 + 0.25 * near),
                     turn: 360 * angle,
                 };
@@ -197,17 +201,19 @@ export const PARTICLES = [
     {
         id: 'snooze',
         name: 'Snooze',
+        largest: 0.94,
+        headroom: 130,
         cycleMs: 1800,
         directions: DIRECTIONS.sideways,
         whole: (phase, { amount }) => ({ scaleY: 1 - 0.1 * amount * hump(phase) ** 2, pivotY: 1 }),
-        particles: (phase, { amount, sign }) =>
+        particles: (phase, { amount, sign, h }) =>
             range(3).map((at) => {
                 const life = wrapped(phase + at / 3 + 0.15);
                 return {
                     shape: 'snore',
                     color: '#A9C7FF',
                     u: sign * (mix(0.1, 1, life) + 0.06 * sine(2 * life)),
-                    v: mix(-0.45, -1, life),
+                    v: -Math.min(0.6, h / 600) - 0.45 * life,
                     size: (70 + 50 * amount) * mix(0.45, 1, life) * presence(life),
                     turn: sign * (12 + 10 * sine(life)),
                 };

@@ -52,6 +52,7 @@ export const REVEALS = [
     {
         id: 'pop',
         name: 'Pop in',
+        overlaps: true,
         directions: DIRECTIONS.reading,
         tiles: [3, 3],
         each: revealEach(overlapping, (t, { index }, { amount, sign }) => ({
@@ -62,6 +63,7 @@ export const REVEALS = [
     {
         id: 'drop',
         name: 'Drop in',
+        overlaps: true,
         directions: DIRECTIONS.reading,
         tiles: [4, 1],
         each: revealEach(overlapping, (t, { size }, { amount, sign }) => {
@@ -134,6 +136,7 @@ export const REVEALS = [
     {
         id: 'vortex',
         name: 'Vortex',
+        overlaps: true,
         directions: DIRECTIONS.turning,
         tiles: [4, 4],
         each: revealEach(
@@ -152,13 +155,14 @@ export const REVEALS = [
         tiles: [6, 1],
         each: revealEach(
             () => 1,
-            (whole, { u }, { amount }) => {
+            (whole, { u, size, box }, { amount }) => {
                 const t = during(whole, 0.45 * Math.abs(u), 0.55 + 0.45 * Math.abs(u));
                 if (t === 0) return null;
+                const lithe = Math.min(1, size / box.h);
                 return {
-                    scaleY: overshoot(t, 1.8 * amount),
-                    scaleX: easeInOut(t),
-                    skew: 0.4 * u * hump(t),
+                    scaleY: overshoot(t, 1.8 * amount * lithe),
+                    scaleX: easeOut(t),
+                    skew: 0.4 * u * hump(t) * lithe,
                     pivotY: 1,
                 };
             },

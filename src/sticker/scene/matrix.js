@@ -23,15 +23,15 @@ export const mapPoint = (m, [x, y]) => [m[0] * x + m[1] * y + m[2], m[3] * x + m
 
 /** The matrix that gives `box` a pose. A pivot of -1 or 1 is a side of the box. */
 export function poseMatrix(pose, box) {
-    const { x = 0, y = 0, turn = 0, scale = 1, scaleX = 1, scaleY = 1, skew = 0 } = pose;
+    const { x = 0, y = 0, turn = 0, scale = 1, scaleX = 1, scaleY = 1, skew = 0, slope = 0 } = pose;
     const pivotX = box.x + (box.w * (1 + (pose.pivotX ?? 0))) / 2;
     const pivotY = box.y + (box.h * (1 + (pose.pivotY ?? 0))) / 2;
     const cos = Math.cos(turn * RADIANS);
     const sin = Math.sin(turn * RADIANS);
     const a = cos * scale * scaleX;
-    const c = sin * scale * scaleX;
+    const c = sin * scale * scaleX + slope * a;
     const b = (-cos * skew - sin) * scale * scaleY;
-    const d = (cos - sin * skew) * scale * scaleY;
+    const d = (cos - sin * skew) * scale * scaleY + slope * b;
     const tx = pivotX + x - a * pivotX - b * pivotY;
     const ty = pivotY + y - c * pivotX - d * pivotY;
     return [a, b, tx, c, d, ty, 0, 0, 1];

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import { polygonPath } from '../../photo/geometry';
 import { INTERSECT } from '../../photo/skia';
 import { CANVAS } from './canvas';
@@ -24,7 +25,8 @@ function paintParticles(canvas, stamps, particles, layers) {
 }
 
 /** The one function that draws a frame: for the preview, a tile, the WebP, the GIF and the icon. */
-export function recordFrame({ Skia, stamps }, design, layers, { behind, steps, inFront }) {
+export function recordFrame(tools, design, layers, { behind, steps, inFront }) {
+    const { Skia, stamps } = tools;
     return stamps.record(CANVAS, (canvas, own) => {
         // A tile shares its canvas with others, which a sliding sticker must stay out of.
         const whole = { x: 0, y: 0, width: CANVAS.w, height: CANVAS.h };
@@ -32,17 +34,21 @@ export function recordFrame({ Skia, stamps }, design, layers, { behind, steps, i
         if (design.backgroundColor) {
             canvas.drawRect(whole, stamps.paintOf(own, { color: design.backgroundColor }));
         }
-        paintParticles(canvas, stamps, behind, layers);
-        for (const step of steps) {
+        const paintStep = (step) => {
             canvas.save();
             if (step.clip) {
                 const path = own(Skia.Path.MakeFromSVGString(step.clip.map(polygonPath).join('')));
                 canvas.clipPath(path, INTERSECT, true);
             }
             if (step.layer.kind === 'text') paintText(canvas, own, stamps, step, design);
-            else paintPhoto(Skia, canvas, own, step);
+            else paintPhoto(canvas, own, tools, step);
             canvas.restore();
-        }
+        };
+        // Particles may pass in front of a photo or an emoji, but never hide a letter.
+        const [lettering, pictures] = partition(steps, ({ layer }) => layer.block?.hasLetters);
+        paintParticles(canvas, stamps, behind, layers);
+        pictures.forEach(paintStep);
         paintParticles(canvas, stamps, inFront, layers);
+        lettering.forEach(paintStep);
     });
 }

@@ -1,22 +1,36 @@
 import omit from 'lodash/omit';
+import { polygonPath } from '../../photo/geometry';
 import { createProcessor } from '../../photo/process';
+import { traceSilhouette } from '../../photo/silhouette';
 import { scoped } from '../../photo/skia';
 import { AppError } from '../../utilities/errors';
 import { recentCache } from '../../utilities/recentCache';
 import { STAGE } from './canvas';
 
+const OUTLINE_SIDE = 256;
+
 /** An image that is disposed of when the last of its holders lets go. */
-function shared(image) {
+function shared(Skia, image) {
     let holders = 1;
+    let outline = null;
     return {
         image,
+        /** The image's edge as a path, which is far quicker to fill than the image is to tint. */
+        outline() {
+            outline ??= Skia.Path.MakeFromSVGString(
+                traceSilhouette(Skia, image, OUTLINE_SIDE).map(polygonPath).join('') || 'M0 0',
+            );
+            return outline;
+        },
         hold() {
             holders += 1;
             return this;
         },
         release() {
             holders -= 1;
-            if (holders === 0) image.dispose();
+            if (holders > 0) return;
+            image.dispose();
+            outline?.dispose();
         },
     };
 }
@@ -64,7 +78,9 @@ export function createPhotos(Skia, readFile) {
             const key = JSON.stringify(omit(layer, 'transform', 'processedUri'));
             const size = sizes(key, () => processor.plan(layer, images, { side: STAGE.w }).size);
             const imageAt = (side) =>
-                results(key + side, () => shared(processor.process(layer, images, side))).hold();
+                results(key + side, () =>
+                    shared(Skia, processor.process(layer, images, side)),
+                ).hold();
             return use({ size, imageAt });
         });
         queue = turn.catch(() => {});

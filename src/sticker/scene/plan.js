@@ -19,7 +19,8 @@ import { boundsOfLayer, reachOfInk } from './motion';
 const SMALLEST_PARTICLE = 2;
 const PLAIN = {};
 
-const inkOf = ({ fill, outline, solid, overlay, grow, blur }) => ({
+const inkOf = ({ fill, outline, solid, overlay, tints, grow, blur }) => ({
+    tints,
     fill,
     outline,
     solid,
@@ -43,6 +44,7 @@ function clipOf({ clip, matrix }, box) {
 
 function partsAt(motion, layer, matrix, phase) {
     const parts = [];
+    const lifted = motion.effect.overlaps;
     let atRest = true;
     for (const part of layer.partsFor(motion.effect)) {
         const pose = motion.poseOfPart(phase, part);
@@ -54,7 +56,7 @@ function partsAt(motion, layer, matrix, phase) {
         if (!pose) continue;
         const posed = multiply(matrix, poseMatrix(pose, part.box));
         const kept = fenced(motion, posed, mapBox(posed, part.box, layer.pad));
-        parts.push({ part, matrix: rounded(kept), fill: pose.fill, caret: pose.caret });
+        parts.push({ part, matrix: rounded(kept), fill: pose.fill, caret: pose.caret, lifted });
     }
     return atRest ? undefined : parts;
 }
@@ -109,8 +111,8 @@ export function planFrame(layers, motion, phase) {
 const matrixKey = (m) =>
     `${m[0] * 4096},${m[1] * 4096},${m[2] * 16},${m[3] * 4096},${m[4] * 4096},${m[5] * 16}`;
 
-const partKey = ({ part, matrix, fill, caret }) =>
-    `${part.index}:${matrixKey(matrix)}${fill ?? ''}${caret ? '_' : ''}`;
+const partKey = ({ part, matrix, fill, caret, lifted }) =>
+    `${part.index}:${matrixKey(matrix)}${fill ?? ''}${caret ? '_' : ''}${lifted ? '^' : ''}`;
 
 const stepKey = ({ layer, ink, clip, matrix, parts }) =>
     layer.kind + JSON.stringify([ink, clip]) + (parts ? parts.map(partKey) : matrixKey(matrix));

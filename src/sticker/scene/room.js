@@ -44,7 +44,9 @@ function reachOfPasses(motion, layer) {
 export function makeRoom(motion, layers) {
     const { effect, movers } = motion;
     const moving = effect.leavesCanvas ? [] : movers;
+    const { box } = motion;
     const reach = boundsAround([
+        { ...box, y: box.y - (effect.headroom ?? 0) },
         ...layers.map((layer) => boundsOfLayer(layer)),
         ...(effect.each ? moving.flatMap((layer) => reachOfParts(motion, layer)) : []),
         ...(effect.whole ? moving.flatMap((layer) => reachOfPasses(motion, layer)) : []),

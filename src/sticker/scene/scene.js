@@ -108,9 +108,9 @@ export function createScene(tools, design, arranged, imageAt) {
         const { scale } = places[at].transform;
         if (layer.kind === 'text') return { ...layer, pad: layer.pad / scale };
         photo = imageAt(Math.max(1, Math.round(Math.max(layer.w, layer.h) * scale)));
-        const { image } = photo;
+        const { image, outline } = photo;
         const size = { w: image.width() / scale, h: image.height() / scale };
-        return { ...photoLayer({ ...layer, ...size }), image };
+        return { ...photoLayer({ ...layer, ...size }), image, outline };
     });
     return sceneOf(tools, design, { arranged, finished, places, photo });
 }

@@ -12,6 +12,8 @@ import { grown, scaledTo } from './matrix';
 
 export const WASH_ALPHA = 0.42;
 
+// Past each of these widths, in ems, an outline takes one more stroke.
+const STROKE_REPEATS = [0.085, 0.24, 0.38];
 const NORMAL_BLUR = 0;
 const SHAPE_BOX = { x: -50, y: -50, w: 100, h: 100 };
 
@@ -66,6 +68,19 @@ export function createStamps(Skia, shaper) {
         return paint;
     }
 
+    /** A stroke wider than a dot or a counter leaves a hole in it, which narrower ones fill. */
+    function drawLetter(canvas, own, glyph, style) {
+        const count =
+            1 + STROKE_REPEATS.filter((ems) => style.stroke > ems * EM && !style.blur).length;
+        for (let share = count; share > 0; share--) {
+            shaper.draw(
+                canvas,
+                glyph,
+                paintOf(own, { ...style, stroke: (style.stroke * share) / count }),
+            );
+        }
+    }
+
     function drawEmoji(canvas, own, glyph, { emoji, ...style }) {
         if (emoji === 'own' || emoji === 'tinted') {
             shaper.draw(canvas, glyph, paintOf(own, { color: '#000000' }));
@@ -83,7 +98,7 @@ export function createStamps(Skia, shaper) {
         glyphs(inCoat.key + shown.key, () =>
             record(grown(shown.box, reachOf(inCoat)), (canvas, own) => {
                 if (shown.silhouette) drawEmoji(canvas, own, shown, inCoat);
-                else shaper.draw(canvas, shown, paintOf(own, inCoat));
+                else drawLetter(canvas, own, shown, inCoat);
             }),
         );
 

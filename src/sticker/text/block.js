@@ -57,7 +57,7 @@ export function setBlock(typesetter, measured, box, textAlign) {
 
     const lines = stack(
         wrap(pieces, box, typicalLineHeight(inked)).map((line, at) =>
-            line.length > 0 ? setLine(typesetter, line, at) : null,
+            line.length > 0 ? setLine(typesetter, typesetter.rejoin(line), at) : null,
         ),
     );
     const whole = boundsAround(lines.map(({ ink, y }) => ({ ...ink, x: 0, y: y + ink.y })));

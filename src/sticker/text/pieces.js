@@ -2,8 +2,7 @@ import chunk from 'lodash/chunk';
 import { graphemesOf } from '../../utilities/text';
 import { COMMON, EMOJI, scriptOf } from '../fonts/scripts';
 
-const JOINER = '\u200D';
-// No real word is longer, but laughter is, and it has to be able to wrap.
+// No real word is longer, but laughter is, so it is cut into parts that can wrap.
 const LONGEST_WORD = 14;
 // Thai vowels that are written before or after their consonant belong to it.
 const LEANS_FORWARD = /[\u0E40-\u0E44]$/;
@@ -18,10 +17,10 @@ function belongsTo(run, grapheme, script) {
 
 function piecesOfRun({ graphemes, script, spaces }) {
     const parts = graphemes.length > LONGEST_WORD ? chunk(graphemes, 4) : [graphemes];
-    // A joiner on each side of a cut keeps the Arabic letters there in their joining forms.
-    const glue = script.rightToLeft ? JOINER : '';
+
     return parts.map((part, at) => ({
-        text: (at > 0 ? glue : '') + part.join('') + (at < parts.length - 1 ? glue : ''),
+        text: part.join(''),
+        continues: at > 0,
         script,
         spaces: at === 0 ? spaces : 0,
     }));
@@ -53,7 +52,8 @@ function piecesOfLine(line) {
 /**
  * Splits clean text into the smallest parts that can move apart: graphemes, or words in a joined
  * script. Each knows the `spaces` before it, whether a line may break there (`startsWord`), which
- * typed line it is on (`paragraph`), and whether that line reads from the right.
+ * typed line it is on (`paragraph`), whether that line reads from the right, and whether it
+ * `continues` a word that is too long.
  */
 export function piecesOf(text) {
     return text.split('\n').flatMap((line, paragraph) => {

@@ -8,7 +8,7 @@ export const EM = 200;
 
 const UNWRAPPED = 1e5;
 const ALIGN_LEFT = 0;
-const DIRECTION = { rightToLeft: 0, leftToRight: 1 };
+const [RIGHT_TO_LEFT, LEFT_TO_RIGHT] = [0, 1];
 // A letter has to look the same alone as in its line, so none may merge with a neighbour.
 const APART = ['liga', 'clig', 'calt'].map((name) => ({ name, value: 0 }));
 // Where these are not ours to find, Android's own fallback takes over.
@@ -54,10 +54,11 @@ export function createShaper(Skia, readFont) {
     }
 
     /** Lays out `runs` of { text, fontId, script } on one line, and lends it to `use`. */
-    function shape(runs, { direction = 'leftToRight', paint = null }, use) {
+    function shape(runs, { rightToLeft, paint }, use) {
+        const textDirection = rightToLeft ? RIGHT_TO_LEFT : LEFT_TO_RIGHT;
         // Kept for good: a builder is slow to make, and a phone's cannot be disposed of.
-        const builder = (builders[direction] ??= Skia.ParagraphBuilder.Make(
-            { textAlign: ALIGN_LEFT, textDirection: DIRECTION[direction], disableHinting: true },
+        const builder = (builders[textDirection] ??= Skia.ParagraphBuilder.Make(
+            { textAlign: ALIGN_LEFT, textDirection, disableHinting: true },
             provider,
         ));
         builder.reset();
@@ -76,7 +77,7 @@ export function createShaper(Skia, readFont) {
 
     /** Draws a piece with the start of its baseline at the origin. */
     const draw = (canvas, piece, paint) =>
-        shape([piece], { paint }, (paragraph) =>
+        shape([piece], { paint, rightToLeft: piece.script.rightToLeft }, (paragraph) =>
             paragraph.paint(canvas, 0, -paragraph.getLineMetrics()[0].baseline),
         );
 

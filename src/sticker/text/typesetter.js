@@ -15,6 +15,13 @@ const MIRRORED = ['()', '[]', '{}', '<>', '«»', '‹›'];
 const keyOf = ({ fontId, text }) => `${fontId} ${text}`;
 const spaceIn = (fontId) => ({ text: ' ', fontId, script: COMMON });
 
+/** Twemoji's sequences include their variation selectors, and Skia swallows one of each run. */
+function forTwemoji(piece) {
+    if (!/[\u200D\u20E3]/.test(piece.text)) return piece;
+    const qualified = piece.text.replace(/\uFE0F?\u20E3/, '\uFE0F\u20E3');
+    return { ...piece, text: qualified.replace(/\uFE0F/g, '\uFE0F\uFE0F') };
+}
+
 function undrawable(character) {
     const code = character.codePointAt(0).toString(16).toUpperCase().padStart(4, '0');
     const detail = `No font here has this character (U+${code}). Remove or replace it.`;
@@ -65,8 +72,10 @@ export function createTypesetter(Skia, shaper) {
         await Promise.all([...new Set([fontId, ...pieces.map((p) => p.fontId)])].map(shaper.load));
         const pace = createPacer();
         const measured = [];
-        for (const piece of pieces) {
+        for (const typed of pieces) {
             await pace();
+            const piece =
+                typed.script === EMOJI && shaper.isLoaded(typed.fontId) ? forTwemoji(typed) : typed;
             const glyph = glyphOf(piece);
             // An emoji font's space is as wide as an emoji.
             const space = spaceIn(
@@ -87,6 +96,16 @@ export function createTypesetter(Skia, shaper) {
         return glyphOf({ ...piece, text: pair.replace(piece.text, '') });
     }
 
+    /** Makes one piece again of the parts of a long word that have ended up on the same line. */
+    function rejoin(pieces) {
+        const whole = [];
+        for (const piece of pieces) {
+            const start = piece.continues && whole.pop();
+            whole.push(start ? { ...start, text: start.text + piece.text } : piece);
+        }
+        return whole.map((piece) => ({ ...piece, glyph: glyphOf(piece) }));
+    }
+
     /** Each piece's `glyph` and `x` on its line, kerned and in reading order. */
     function placeLine(pieces) {
         const runs = [];
@@ -103,9 +122,9 @@ export function createTypesetter(Skia, shaper) {
                 append({ ...piece.space, text: ' '.repeat(piece.spaces) });
             return append(piece);
         });
-        const direction = pieces[0].rightToLeft ? 'rightToLeft' : 'leftToRight';
-        return lines(`${direction}\n${runs.map(keyOf).join('\n')}`, () =>
-            shaper.shape(runs, { direction }, (paragraph) =>
+        const { rightToLeft } = pieces[0];
+        return lines([rightToLeft, starts, ...runs.map(keyOf)].join('\n'), () =>
+            shaper.shape(runs, { rightToLeft }, (paragraph) =>
                 pieces.map((piece, at) => {
                     const start = starts[at];
                     const rects = paragraph.getRectsForRange(start, start + piece.text.length);
@@ -116,5 +135,5 @@ export function createTypesetter(Skia, shaper) {
         );
     }
 
-    return { measure, placeLine };
+    return { measure, rejoin, placeLine };
 }
