@@ -1,11 +1,11 @@
+import clamp from 'lodash/clamp';
+import times from 'lodash/times';
 import {
     centreOf,
     cropAround,
     intoCrop,
     keptInside,
     nearestQuarter,
-    overlapOf,
-    photoBox,
     showsPoint,
     turned,
 } from './geometry';
@@ -17,18 +17,13 @@ const FULL_PADDING = 1.4;
 const SHRINK = 0.97;
 
 /** The points of hair, ears and chin that a crop must keep, as far as the photo has them. */
-function headPoints(face, [x, y], photo) {
+function headPoints(face, [x, y], { width, height }) {
     const reach = (Math.max(face.w, face.h) * HEAD_SIDE) / 2;
-    const head = { x: x - reach * 0.7, y: y - reach * 0.9, w: reach * 1.4, h: reach * 1.8 };
-    const shown = overlapOf(head, photoBox(photo));
-    if (!shown) return [];
-    const [middleX, middleY] = centreOf(shown);
-    return [
-        [middleX, shown.y],
-        [middleX, shown.y + shown.h],
-        [shown.x, middleY],
-        [shown.x + shown.w, middleY],
-    ];
+    return times(12, (hour) => {
+        const [across, down] = turned([0, reach], hour * 30);
+        const [dx, dy] = turned([across * 0.7, down * 0.9], face.roll);
+        return [clamp(x + dx, 0, width), clamp(y + dy, 0, height)];
+    });
 }
 
 /** A square round the head with `padding` from 0 to 1, moved or narrowed at the photo's edge. */
