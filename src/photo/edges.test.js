@@ -21,6 +21,7 @@ const CORNER_CUT = [
     [512, 512],
     [0, 512],
 ];
+const CORNERS = [...CORNER_CUT, [512, 0]];
 
 const fromSides = (x, y) => min(x, y, 512 - x, 512 - y);
 const fromMiddle = (x, y) => hypot(x - MIDDLE, y - MIDDLE);
@@ -72,8 +73,13 @@ describe.each(Object.entries(CUTS))('feather on a %s', (name, { choices, mask, d
             const changed = (x, y) => soft.packed(x, y) !== plain.packed(x, y);
             expect(soft.where((x, y) => depthAt(x, y) > radius + 1 && changed(x, y))).toEqual([]);
             expect(soft.where((x, y) => depthAt(x, y) < -0.5 && soft.alpha(x, y) > 0)).toEqual([]);
+            const nearCorner = (x, y) =>
+                CORNERS.some(
+                    ([cornerX, cornerY]) => hypot(x - cornerX, y - cornerY) < 1.5 * radius + 2,
+                );
             const offCurve = (x, y) =>
-                soft.alpha(x, y) < eased((depthAt(x, y) - 0.5) / radius - 0.08) - 2 ||
+                (!nearCorner(x, y) &&
+                    soft.alpha(x, y) < eased((depthAt(x, y) - 0.5) / radius - 0.08) - 2) ||
                 soft.alpha(x, y) > eased((depthAt(x, y) + 0.5) / radius + 0.08) + 2;
             expect(soft.where(offCurve)).toEqual([]);
         },
@@ -94,6 +100,19 @@ test('a feather rises in small steps from nothing, over the width that it names'
     expect(alphas.filter((alpha) => alpha > 0 && alpha < 255).length).toBeGreaterThanOrEqual(36);
     expect(min(...steps)).toBeGreaterThanOrEqual(0);
     expect(max(...steps)).toBeLessThanOrEqual(12);
+});
+
+test('a feather goes round each corner, without a crease', async () => {
+    const soft = await process({ featherRadius: 40 });
+    for (const [x, y] of [
+        [20, 20],
+        [491, 20],
+        [491, 491],
+        [20, 491],
+    ]) {
+        expect(soft.alpha(x, y)).toBeLessThan(soft.alpha(x, MIDDLE) - 30);
+    }
+    expect(range(9).filter((step) => soft.alpha(step, step) > 0)).toEqual([]);
 });
 
 test('with no feather or outline, the photo is the source', async () => {

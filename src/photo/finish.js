@@ -1,6 +1,7 @@
 import clamp from 'lodash/clamp';
 import { filterMatrix } from './filters';
 import { polygonPath } from './geometry';
+import { cornerSlivers } from './polygon';
 import {
     BLEND,
     drawnImage,
@@ -30,11 +31,10 @@ export function layOut({ outlineWidth, featherRadius }, cut, side) {
     };
 }
 
-function placedPath(Skia, silhouette, cut, box) {
+function placed(silhouette, cut, box) {
     const [scaleX, scaleY] = [box.width / cut.width(), box.height / cut.height()];
     const place = ([x, y]) => [box.x + x * scaleX, box.y + y * scaleY];
-    const polygons = silhouette.map((points) => polygonPath(points.map(place)));
-    return Skia.Path.MakeFromSVGString(polygons.join(''));
+    return silhouette.map((points) => points.map(place));
 }
 
 /** Covers all that lies within `reach` of the path's line. */
@@ -50,7 +50,7 @@ function drawBand(canvas, path, reach, paint) {
  * a feather further. A blur would reach past both ends and dim thin parts, so it is made of bands
  * one cell apart, on a grid so coarse that they merge into a slope when it is enlarged.
  */
-function drawFade(Skia, own, canvas, path, { size, outline, feather }, paint) {
+function drawFade(Skia, own, canvas, { path, slivers }, { size, outline, feather }, paint) {
     const cells = clamp(Math.ceil(feather), 2, FADE_CELLS);
     const cell = Math.max(1, feather / cells);
     const grid = { width: Math.ceil(size.width / cell), height: Math.ceil(size.height / cell) };
@@ -63,6 +63,7 @@ function drawFade(Skia, own, canvas, path, { size, outline, feather }, paint) {
             band.setAlphaf(alpha);
             drawBand(coarse, path, outline + (feather * step) / cells, band);
         }
+        if (slivers) coarse.drawPath(slivers, own(Skia.Paint()));
     });
     drawStretched(
         canvas,
@@ -76,7 +77,7 @@ function drawOutline(Skia, own, canvas, path, layout, color) {
     if (layout.feather > 0) {
         const tint = own(Skia.Paint());
         tint.setColorFilter(own(Skia.ColorFilter.MakeBlend(color, BLEND.srcIn)));
-        drawFade(Skia, own, canvas, path, layout, tint);
+        drawFade(Skia, own, canvas, { path }, layout, tint);
     }
     const paint = own(Skia.Paint());
     paint.setColor(color);
@@ -86,7 +87,10 @@ function drawOutline(Skia, own, canvas, path, layout, color) {
 
 /** The pipeline's second half: draws a cut with its filter, outline and feather, on a clear canvas. */
 export function drawFinished(Skia, own, canvas, { layer, cut, silhouette, layout }) {
-    const path = silhouette.length > 0 && own(placedPath(Skia, silhouette, cut, layout.box));
+    const pathOf = (data) => data && own(Skia.Path.MakeFromSVGString(data));
+    const polygons = placed(silhouette, cut, layout.box);
+    const edge = polygons.map(polygonPath).join('');
+    const path = pathOf(edge);
     const outlined = path && layout.outline > 0;
     const matrix = filterMatrix(layer);
 
@@ -98,6 +102,9 @@ export function drawFinished(Skia, own, canvas, { layer, cut, silhouette, layout
     if (path && !outlined) {
         const eraser = own(Skia.Paint());
         eraser.setBlendMode(BLEND.dstOut);
-        drawFade(Skia, own, canvas, path, layout, eraser);
+        // Fading straight into a sharp corner would crease it, like a picture frame.
+        const slivers = polygons.map((points) => cornerSlivers(points, layout.feather)).join('');
+        const rounded = { path: pathOf(edge + slivers), slivers: pathOf(slivers) };
+        drawFade(Skia, own, canvas, rounded, layout, eraser);
     }
 }

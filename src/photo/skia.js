@@ -22,29 +22,39 @@ export function scoped(work) {
     }
 }
 
-function snapshotOf(Skia, { width, height }, draw) {
+/** A premultiplied surface on the CPU. The caller disposes of it. */
+export function makeSurface(Skia, { width, height }) {
+    const { CanvasKit } = Skia.Surface;
+    if (!CanvasKit) return Skia.Surface.Make(width, height);
+    // A browser's own is not premultiplied: drawing on it is several times slower, and its
+    // snapshots scale with a dark fringe.
     return scoped((own) => {
-        const surface = own(Skia.Surface.Make(width, height));
+        const stock = own(Skia.Surface.Make(1, 1));
+        const surface = stock.ref.makeSurface({
+            width,
+            height,
+            colorType: CanvasKit.ColorType.RGBA_8888,
+            alphaType: CanvasKit.AlphaType.Premul,
+            colorSpace: CanvasKit.ColorSpace.SRGB,
+        });
+        return new stock.constructor(CanvasKit, surface);
+    });
+}
+
+/** A new image, drawn on the CPU by `draw(canvas, own)`. The caller disposes of it. */
+export function drawnImage(Skia, size, draw) {
+    return scoped((own) => {
+        const surface = own(makeSurface(Skia, size));
         draw(surface.getCanvas(), own);
         return surface.makeImageSnapshot();
     });
 }
 
-const pixelsOf = (image) => image.readPixels(0, 0, { ...sizeOf(image), ...PREMULTIPLIED_RGBA });
-
 /** The premultiplied RGBA bytes of what `draw(canvas, own)` draws. */
-export const drawnPixels = (Skia, size, draw) =>
-    scoped((own) => pixelsOf(own(snapshotOf(Skia, size, draw))));
-
-/** A new image, drawn on the CPU by `draw(canvas, own)`. The caller disposes of it. */
-export function drawnImage(Skia, size, draw) {
-    const image = snapshotOf(Skia, size, draw);
-    if (image.getImageInfo().alphaType === PREMULTIPLIED_RGBA.alphaType) return image;
-    // A browser's surface is not premultiplied, and its image would scale with a dark fringe.
+export function drawnPixels(Skia, size, draw) {
     return scoped((own) => {
-        const data = own(Skia.Data.fromBytes(pixelsOf(own(image))));
-        const info = { ...sizeOf(image), ...PREMULTIPLIED_RGBA };
-        return Skia.Image.MakeImage(info, data, info.width * 4);
+        const image = own(drawnImage(Skia, size, draw));
+        return image.readPixels(0, 0, { ...sizeOf(image), ...PREMULTIPLIED_RGBA });
     });
 }
 
