@@ -3,7 +3,7 @@ import memoize from 'lodash/memoize';
 import { STICKER_SIDE } from '../record';
 import { writeAnimation } from './container';
 import { FILE_LIMITS, FRAME_RATES } from './limits';
-import { LOSSY, paletteFamily, stillLadder } from './recipes';
+import { familyFor, LOSSY, stillLadder } from './recipes';
 import { createReel } from './reel';
 import { timelineOf } from './timeline';
 
@@ -48,7 +48,7 @@ export function createFitting(scene, work) {
             return accept({ reel: reelFor(recipe), fps, timeline, bytes });
         }
 
-        const family = scene.flatColors ? paletteFamily(scene) : LOSSY;
+        const family = familyFor(scene);
         const cycle = await cycleAt(BEST_FPS);
         let found = null;
         if (scene.cycles > 1) {

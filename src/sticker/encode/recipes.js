@@ -35,7 +35,7 @@ export const LOSSY = {
         [35, 8, 16],
         [25, 6, 12],
         [15, 4, 8],
-    ].map((rung) => lossy(rung, 2)),
+    ].map((rung) => lossy(rung, 3)),
 };
 
 const STILL_LADDER = [
@@ -71,7 +71,7 @@ function rampsThrough(colors, steps) {
 }
 
 /** Stores flat colours losslessly, with ever fewer steps across an edge. */
-export function paletteFamily({ flatColors, opaque }) {
+function paletteFamily({ flatColors, opaque }) {
     // Background, outline and fill meet at most edges. Other colours join a frame that has them.
     const colors = (opaque ? flatColors.colors : [null, ...flatColors.colors]).slice(0, 3);
     const withSteps = (effort, steps) => ({
@@ -86,6 +86,8 @@ export function paletteFamily({ flatColors, opaque }) {
         ladder: [16, 10, 6, 4, 3, 2].map((steps) => withSteps(THOROUGH, steps)),
     };
 }
+
+export const familyFor = (scene) => (scene.flatColors ? paletteFamily(scene) : LOSSY);
 
 /** A recipe as modules/webp-encoder/c/frame_encoder.c reads it. */
 export const recipeBytes = (recipe) =>
