@@ -17,7 +17,7 @@ const whatsAppOnAndroid = {
         // With no package named, the user chooses between the two.
         const packageName = lacking.length === 1 ? lacking[0].packageName : null;
         const reply = await whatsAppModule.requestPack(identifier, name, packageName);
-        if (reply === null) return outcome('notInstalled');
+        if (!reply) return outcome('notInstalled');
         if (reply.accepted) return outcome('added');
         if (reply.validationError != null) return outcome('rejected', reply.validationError);
         return outcome('cancelled');
