@@ -250,7 +250,8 @@ export const LIGHTS = [
         directions: DIRECTIONS.sideways,
         whole(phase, context) {
             const { amount, sign, w, h } = context;
-            const dark = easeInOut(during(phase, 0.12, 0.28)) - easeInOut(during(phase, 0.86, 1));
+            const dark =
+                easeInOut(during(phase, 0.12, 0.28)) - easeInOut(during(phase, 0.84, 0.98));
             if (dark === 0) return PLAIN;
             const search = during(phase, 0.2, 0.92);
             const radius = mix(Math.hypot(w, h) / 2, (0.12 + 0.1 * amount) * Math.max(w, h), dark);

@@ -152,7 +152,7 @@ export const MOVES = [
                 turn: -9 * amount * lift,
                 y: -0.05 * amount * span * lift,
             };
-            const splash = hump(during(impact, 0, 0.7));
+            const splash = Math.ceil(3 * hump(during(impact, 0, 0.7))) / 3;
             return splash ? [{ solid: PINK, grow: 22 * amount * splash }, pose] : pose;
         },
     },

@@ -19,7 +19,7 @@ import { DIRECTIONS } from './params';
 const COMPLETE = {};
 
 /** How much is shown: it starts complete and holds, is taken back quickly, then arrives. */
-const shownAt = (phase) => 1 - during(phase, 0.32, 0.42) + during(phase, 0.45, 1);
+const shownAt = (phase) => 1 - during(phase, 0.3, 0.4) + during(phase, 0.42, 0.96);
 
 // A reveal says only how things arrive, for `t` between 0 and 1. These two do the rest.
 
@@ -113,9 +113,11 @@ export const REVEALS = [
         whole: revealWhole((t, context) => {
             const rim = 22 * context.amount;
             const radius = easeInOut(t) * (Math.hypot(context.w, context.h) / 2 + rim);
+            const circle = (less) => disc(0, 0, Math.max(0, radius - less), context);
+            // The second circle runs the other way, which cuts it out of the first.
             return [
-                { solid: GOLD, clip: [disc(0, 0, radius, context)] },
-                { clip: [disc(0, 0, Math.max(0, radius - rim), context)] },
+                { solid: GOLD, clip: [circle(0), circle(rim + 4).reverse()] },
+                { clip: [circle(rim)] },
             ];
         }),
     },

@@ -38,7 +38,7 @@ export function drawUnder(canvas, matrix, picture) {
 /** Records and keeps the small pictures that frames are put together from. */
 export function createStamps(Skia, shaper) {
     const dispose = (picture) => picture.dispose();
-    const [glyphs, blocks, shapes] = [1500, 96, 96].map((size) => recentCache(size, dispose));
+    const [glyphs, blocks, shapes] = [1500, 160, 96].map((size) => recentCache(size, dispose));
     const idleRecorders = [];
     const blurs = new Map();
 

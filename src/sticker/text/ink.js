@@ -40,7 +40,10 @@ function endsOfRows(rgba, width) {
     return ends;
 }
 
-/** A letter's `box` (null if it has no ink), and a `print` that tells its shape from others'. */
+/**
+ * A letter's `box` (null if it has no ink), and a `print` of its outer shape. That is the same for
+ * all of a system's placeholder boxes, whatever is drawn inside them.
+ */
 export function measureLetter(Skia, shaper, piece, advance, { mayBeColored = false } = {}) {
     const { size, enter, leave } = frameFor(advance, LETTER);
     const rgba = drawnPixels(Skia, size, (canvas, own) => {
