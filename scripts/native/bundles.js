@@ -4,10 +4,13 @@ import path from 'node:path';
 import { missingGlobals } from './globals';
 import { ROOT, run, runExpo } from './shell';
 
-const PLATFORMS = { android: { models: 1 }, ios: { models: 0 } };
+// Android carries the cut-out model. iOS has Vision's.
+const MODELS_ON = { android: 1, ios: 0 };
+const NATIVE_CALLERS = ['/src/api/whatsAppModule.js', '/src/api/frameEncoder.js'];
 
-const BROWSER_ONLY =
-    /\.(web|worker)\.\w+$|\.(wasm|woff2)$|\/(react-native-web|react-dom|canvaskit-wasm|idb-keyval|onnxruntime-web|@jsquash|@mediapipe|twemoji-colr-font)\/|\/encode\/wasm\//;
+const OWN_BROWSER_CODE = /^\/src\/.*(\.web\.js|\.worker\.js|\/wasm\/.*)$/;
+const BROWSER_PACKAGE =
+    /\.(wasm|woff2)$|\/(react-native-web|react-dom|canvaskit-wasm|idb-keyval|onnxruntime-web|@jsquash|@mediapipe|twemoji-colr-font)\//;
 const TEST_ONLY = /__mocks__|\.test\.js$|^\/(testing|e2e|scripts)\//;
 const MODEL = /\.(onnx|bin|tflite)$/;
 const FONT = /\.(ttf|otf)$/;
@@ -19,34 +22,34 @@ const HERMESC = {
     'darwin arm64': 'osx-bin',
 }[`${process.platform} ${process.arch}`];
 
-const expectNone = (found, what) => assert(found.length === 0, [what, ...found].join('\n  '));
-
-function checkContents(platform, { sources, sourcesContent }) {
+/** What the build should not hold, or should and does not. */
+function problemsOf(platform, code, sourceMap) {
+    const { sources, sourcesContent } = sourceMap;
     const having = (pattern) => sources.filter((source) => pattern.test(source));
-    assert(having(/^\/src\/api\/whatsAppModule\.js$/).length, 'The bundle is not the whole app');
-    expectNone(having(BROWSER_ONLY), `Browser code in the ${platform} bundle:`);
-    expectNone(having(TEST_ONLY), `Test code in the ${platform} bundle:`);
-    assert.equal(having(MODEL).length, PLATFORMS[platform].models, `Models: ${having(MODEL)}`);
-
-    // Any other font was brought in by a package's index, or by a library for its own use.
+    // A font that our code does not name came with a package's index, or for a library's own use.
     const ownCode = sourcesContent.filter((_, at) => !sources[at].includes('node_modules')).join();
-    const isAskedFor = (font) => ownCode.includes(path.parse(font).name);
-    expectNone(
-        having(FONT).filter((font) => !isAskedFor(font)),
-        `Unused fonts in the ${platform} build:`,
+    const models = having(MODEL);
+    const found = {
+        missing: NATIVE_CALLERS.filter((source) => !sources.includes(source)),
+        'browser code': [...having(OWN_BROWSER_CODE), ...having(BROWSER_PACKAGE)],
+        'test code': having(TEST_ONLY),
+        'unused font': having(FONT).filter((font) => !ownCode.includes(path.parse(font).name)),
+        'wrong models': models.length === MODELS_ON[platform] ? [] : [`[${models}]`],
+        'global that phones lack': missingGlobals(code, sourceMap),
+    };
+    return Object.entries(found).flatMap(([kind, items]) =>
+        items.map((item) => `${platform}: ${kind}: ${item}`),
     );
-    return `${sources.length} modules, ${having(FONT).length} fonts, ${having(MODEL).length} model`;
 }
 
 async function checkBundle(platform, folder) {
     const name = readdirSync(folder).find((file) => file.endsWith('.js'));
     const bundle = path.join(folder, name);
     const sourceMap = JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
-    const contents = checkContents(platform, sourceMap);
-    expectNone(
-        missingGlobals(readFileSync(bundle, 'utf8'), sourceMap),
-        `Globals that ${platform} lacks:`,
-    );
+    const problems = problemsOf(platform, readFileSync(bundle, 'utf8'), sourceMap);
+    assert(problems.length === 0, problems.join('\n'));
+
+    const contents = `${sourceMap.sources.length} modules with nothing out of place`;
     if (!HERMESC) return `${platform}: ${contents}; not compiled, for want of Hermes here`;
     const hermesc = path.join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC, 'hermesc');
     await run(hermesc, ['-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
@@ -54,7 +57,7 @@ async function checkBundle(platform, folder) {
 }
 
 export async function checkBundles(scratch) {
-    const platforms = Object.keys(PLATFORMS);
+    const platforms = Object.keys(MODELS_ON);
     await runExpo([
         'export',
         ...platforms.flatMap((platform) => ['--platform', platform]),

@@ -17,6 +17,14 @@ const ON_PHONES = new Set([
     ...ADDED.trim().split(/\s+/),
 ]);
 
+// These are written for Hermes, and keep their browser code behind checks of the platform.
+const MADE_FOR_PHONES = /polyfill:|\/node_modules\/(@?expo|@?react-native|@shopify\/react-native)/;
+// Read in each library's source: reached only once it has found that it is in a browser.
+const GUARDED_OTHERWISE = [
+    /\/jszip\/.*: MessageChannel$/,
+    /\/react-hook-form\/.*: HTML(Form)?Element$/,
+];
+
 /**
  * "source: name" for each global of browsers, Node or later JavaScript that a module of the bundle
  * uses without first asking `typeof name`.
@@ -39,5 +47,6 @@ export function missingGlobals(code, sourceMap) {
         const use = `${map.findEntry(loc.start.line - 1, loc.start.column).originalSource}: ${name}`;
         (code.endsWith('typeof ', start) ? guarded : used).add(use);
     }
-    return [...used].filter((use) => !guarded.has(use));
+    const isExcused = (use) => [MADE_FOR_PHONES, ...GUARDED_OTHERWISE].some((is) => is.test(use));
+    return [...used].filter((use) => !guarded.has(use) && !isExcused(use));
 }
