@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { newId } from '../utilities/newId';
 import { readFailure } from './storageFailure';
-import { phoneWriteFailure } from './storageSpace';
+import { writeWhole } from './storageSpace';
 
 // Found afresh on each run: iOS moves the document folder when the app is updated.
 const folder = () => new Directory(Paths.document, 'stickers');
@@ -12,18 +12,8 @@ const files = {
     /** Resolves to a fresh name, so that no write replaces anything and no image cache is stale. */
     async write(extension, bytes) {
         const name = `${newId()}.${extension}`;
-        try {
-            folder().create({ idempotent: true });
-            const file = fileNamed(name);
-            file.write(bytes);
-            // On a filling disk Android stops short without saying so.
-            if (file.size !== bytes.length) throw new Error('No space left on device');
-            return name;
-        } catch (error) {
-            const failure = phoneWriteFailure(error, bytes.length);
-            await files.remove(name).catch(() => {});
-            throw failure;
-        }
+        writeWhole(folder(), name, bytes);
+        return name;
     },
 
     async read(name) {

@@ -1,11 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
 import { uniqueName } from '../pack/names';
-import { newAnimation } from '../sticker/effects/catalogue';
-import { styleOf, newDesign } from '../sticker/record';
+import { styleOf } from '../sticker/record';
 import { packHolding, packNames, stickersOf, traySticker } from './packRecord';
-
-export const FIRST_EFFECT = 'bounce';
+import { firstDesign } from './stickerRecord';
 
 export const selectLibrary = (state) => state.library.stored;
 
@@ -43,5 +41,5 @@ export const selectSuggestedPackName = (state) =>
 /** The style of the sticker saved last in the pack; in an empty pack, one that moves. */
 export const selectStartingStyle = createSelector([selectPack], (pack) => {
     const model = pack && (pack.stickers[pack.lastSavedId] ?? stickersOf(pack).pop());
-    return styleOf(model ?? newDesign({ animation: newAnimation(FIRST_EFFECT) }));
+    return styleOf(model ?? firstDesign());
 });

@@ -1,7 +1,11 @@
 import isEqual from 'lodash/isEqual';
-import { defaultEmojis, designOf } from '../sticker/record';
+import { newAnimation } from '../sticker/effects/catalogue';
+import { defaultEmojis, designOf, newDesign } from '../sticker/record';
 import { newId } from '../utilities/newId';
 import { now } from './packRecord';
+
+/** What a sticker follows when its pack has none to follow. */
+export const firstDesign = () => newDesign({ animation: newAnimation('bounce') });
 
 /** `rendered` holds the fields that come from rendering the design. */
 export function newSticker(design, rendered) {

@@ -33,7 +33,7 @@ export const inTurn =
             return work();
         });
 
-/** Shows what another tab has stored. */
+/** Waits for earlier commits, and shows what another tab has stored. */
 export const catchUp = () => (dispatch) => dispatch(inTurn(ignore)).catch(ignore);
 
 // WhatsApp is pointed at the new files before any old one goes.

@@ -1,6 +1,5 @@
 import uniq from 'lodash/uniq';
 import renderer from '../../api/renderer';
-import { newAnimation } from '../../sticker/effects/catalogue';
 import { defaultEmojis, designOf, STICKER_LIMITS } from '../../sticker/record';
 import { AppError, throwIfCancelled } from '../../utilities/errors';
 import { newId } from '../../utilities/newId';
@@ -15,9 +14,9 @@ import {
     requireSticker,
 } from '../packRecord';
 import { renderDesigns } from '../renderDesigns';
-import { FIRST_EFFECT, selectLibrary, selectPackStickers } from '../selectors';
-import { newSticker, redesigned } from '../stickerRecord';
-import { commit, tidyFiles, withFiles } from './library';
+import { selectLibrary, selectPackStickers } from '../selectors';
+import { firstDesign, newSticker, redesigned } from '../stickerRecord';
+import { catchUp, commit, tidyFiles, withFiles } from './library';
 
 /** Adds every design or none. `tray` is `{index}` of a design, or `{png}`. */
 export const addStickers = ({ to, designs, tray }, progress) =>
@@ -103,9 +102,11 @@ export const undoDelete =
 
 export const settleDelete =
     ({ sticker }) =>
-    (dispatch, getState, { keeper }) => {
+    async (dispatch, getState, { keeper }) => {
+        // After the commits already waiting, one of which may be this ticket's Undo.
+        await dispatch(catchUp());
         keeper.undoable.delete(sticker);
-        return dispatch(tidyFiles());
+        await dispatch(tidyFiles());
     };
 
 /** With no emoji, the tags go back to following the text. */
@@ -126,8 +127,8 @@ export const matchStickers = ({ stickerIds, animated }, progress) =>
     async function match(dispatch, getState) {
         const state = getState();
         const effectIn = (packId) =>
-            selectPackStickers(state, packId).find((sticker) => sticker.animation)?.animation ??
-            newAnimation(FIRST_EFFECT);
+            [...selectPackStickers(state, packId), firstDesign()].find((each) => each.animation)
+                .animation;
         const odd = uniq(stickerIds)
             .map((id) => requireSticker(selectLibrary(state), id))
             .filter((sticker) => Boolean(sticker.animation) !== animated);

@@ -23,7 +23,7 @@ function parseIndex(text) {
             `Update the app to open them. ${UNTOUCHED}`,
         );
     }
-    if (index.version !== STATE_VERSION) throw new Error('Unknown version');
+    if (index.version !== STATE_VERSION || !index.preferences) throw new Error('Damaged index');
     return index;
 }
 
