@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { GOLD, PINK } from './colors';
 import {
     arc,
@@ -13,6 +14,7 @@ import {
     spring,
     squashed,
     stepOf,
+    TAU,
     wrapped,
 } from './curves';
 import { DIRECTIONS } from './params';
@@ -141,14 +143,17 @@ export const LETTERS = [
         overlaps: true,
         cycleMs: 1500,
         directions: DIRECTIONS.sideways,
-        each(phase, { u, y, size, box }, { amount, sign }) {
-            const offset = (u - sign * (3.4 * phase - 1.7)) / 0.7;
-            const under = hump((offset + 1) / 2) ** 2;
-            if (!under) return AT_REST;
+        each(phase, { u, y, size, box }, { amount, sign, w }) {
+            // From -1 to 1 across the lens.
+            const inLens = (at) => clamp((at - sign * (3.4 * phase - 1.7)) / 0.7, -1, 1);
+            // How far the swollen letters between the lens's centre and `at` push it.
+            const push = (at) => 0.35 * w * (inLens(at) / 2 + sine(inLens(at) / 2) / TAU);
+            const under = hump((inLens(u) + 1) / 2) ** 2;
+            const swell = 0.42 * amount * Math.min(1, (1.5 * size) / box.w);
             return {
-                scale: 1 + 0.42 * amount * under * Math.min(1, size / box.w),
-                x: 0.7 * amount * size * (offset + 0.1 * sign) * under,
-                y: 0.2 * amount * y * under,
+                scale: 1 + swell * under,
+                x: swell * (push(u) - (push(-1) + push(1)) / 2),
+                y: 0.6 * swell * under * y,
             };
         },
     },

@@ -150,15 +150,15 @@ export const LIGHTS = [
             ];
         },
         particles: (phase, { amount, w, h }) =>
-            range(14).map((at) => {
+            range(16).map((at) => {
                 const life = wrapped(phase + at * 0.382);
                 return {
                     shape: 'flame',
                     color: at % 2 ? RED : ORANGE,
                     behind: true,
-                    u: ((at % 7) / 3 - 1) * (w / 470) + 0.04 * sine(life + noise(at)),
-                    v: mix(-h / 1100, -h / 420 - 0.3, life),
-                    size: (70 + 60 * amount) * hump(life ** 0.6),
+                    u: (at / 7.5 - 1) * (w / 500) + 0.04 * sine(life + noise(at)),
+                    v: -h / 600 - 0.55 * life,
+                    size: (80 + 70 * amount) * hump(life ** 0.6),
                     turn: 10 * sine(2 * life + noise(at, 1)),
                 };
             }),

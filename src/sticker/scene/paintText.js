@@ -2,7 +2,7 @@ import { EM } from '../text/shaper';
 import { multiply, scaledTo } from './matrix';
 import { coat, drawUnder } from './stamps';
 
-const CARET_HEIGHT = 0.14;
+const CARET = { width: 0.6, height: 0.14 };
 // Thinner than the gap between letters, so it shows only where a lifted one passes over another.
 const RIM = 0.03 * EM;
 
@@ -19,7 +19,9 @@ function coatsOf({ layer, ink }, { fontColor, outlineColor }) {
         return { edge: null, faceIn: () => face };
     }
     const edgeColor = ink.solid ?? ink.outline ?? outlineColor;
-    const edge = stroke > 0 ? coat(edgeColor, { stroke, blur, emoji: 'solid' }) : null;
+    // A solid copy lies behind the text, which hides its holes.
+    const rough = Boolean(ink.solid);
+    const edge = stroke > 0 ? coat(edgeColor, { stroke, blur, rough, emoji: 'solid' }) : null;
     const faceOf = (fill) => coat(fill, { emoji: tintsEmoji ? 'tinted' : 'own' });
     const plain = ink.solid
         ? coat(ink.solid, { blur, emoji: 'solid' })
@@ -32,12 +34,12 @@ function coatsOf({ layer, ink }, { fontColor, outlineColor }) {
 
 function paintCaret(canvas, own, stamps, { part, matrix }, { color, stroke }, size) {
     const { x, y, w, h } = part.box;
-    const height = Math.min(h, CARET_HEIGHT * size);
+    const [width, height] = [Math.min(w, CARET.width * size), Math.min(h, CARET.height * size)];
     const bottom = Math.max(y + height, Math.min(y + h, part.letters[0].y));
     canvas.save();
     canvas.concat(matrix);
     canvas.drawRect(
-        { x, y: bottom - height, width: w, height },
+        { x: x + (w - width) / 2, y: bottom - height, width, height },
         stamps.paintOf(own, { color, stroke: (stroke * size) / EM }),
     );
     canvas.restore();

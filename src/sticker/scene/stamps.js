@@ -5,7 +5,7 @@ import { EM } from '../text/shaper';
 import { grown, scaledTo } from './matrix';
 
 // A Paragraph's paint is fixed when it is shaped. So each glyph is recorded once in each `coat`:
-//   { color, stroke, blur, emoji }, with lengths in units of EM.
+//   { color, stroke, blur, rough, emoji }, with lengths in units of EM. A `rough` one may have holes.
 // `emoji` says what a colour glyph does: draws its `own` colours, draws them `tinted`, takes a
 // `wash` over what is there, is a `solid` shape, or is `skipped`.
 // A frame holds its own references to these pictures, so the caches may drop them at any time.
@@ -17,14 +17,15 @@ const STROKE_REPEATS = [0.085, 0.24, 0.38];
 const NORMAL_BLUR = 0;
 const SHAPE_BOX = { x: -50, y: -50, w: 100, h: 100 };
 
-export function coat(color, { stroke = 0, blur = 0, emoji }) {
+export function coat(color, { stroke = 0, blur = 0, rough = false, emoji }) {
     const [width, sigma] = [Math.round(stroke * 4) / 4, Math.round(blur)];
     return {
         color,
         stroke: width,
         blur: sigma,
+        rough,
         emoji,
-        key: `${color} ${width} ${sigma} ${emoji} `,
+        key: `${color} ${width} ${sigma} ${rough} ${emoji} `,
     };
 }
 
@@ -70,8 +71,9 @@ export function createStamps(Skia, shaper) {
 
     /** A stroke wider than a dot or a counter leaves a hole in it, which narrower ones fill. */
     function drawLetter(canvas, own, glyph, style) {
-        const count =
-            1 + STROKE_REPEATS.filter((ems) => style.stroke > ems * EM && !style.blur).length;
+        const count = style.rough
+            ? 1
+            : 1 + STROKE_REPEATS.filter((ems) => style.stroke > ems * EM).length;
         for (let share = count; share > 0; share--) {
             shaper.draw(
                 canvas,
