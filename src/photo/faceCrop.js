@@ -12,7 +12,7 @@ import {
 
 // A detector's box runs from brow to chin. These are in lengths of its longer side.
 const HEAD_SIDE = 1.5;
-const HEAD_RISE = 0.15;
+const HEAD_RISE = 0.12;
 const FULL_PADDING = 1.4;
 const SHRINK = 0.97;
 

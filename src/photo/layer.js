@@ -21,7 +21,7 @@ export function newPhotoLayer({ sourceUri, width, height }) {
         lassoPath: null,
         backgroundRemoved: false,
         faceIndex: null,
-        facePadding: 0.25,
+        facePadding: 0.2,
         faceLevelled: false,
         outlineWidth: 0,
         outlineColor: '#FFFFFF',

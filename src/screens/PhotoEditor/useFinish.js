@@ -4,7 +4,7 @@ import useFeedback from '../../components/feedback/useFeedback';
 import useAddStickers from '../../components/useAddStickers';
 import useLeaveGuard from '../../components/useLeaveGuard';
 import { faceChanges } from '../../photo/faceCrop';
-import { discardDraft, editDraft } from '../../store/actions/draft';
+import { editDraft } from '../../store/actions/draft';
 import { addStickers } from '../../store/actions/stickers';
 import { selectDraft } from '../../store/selectors';
 import { createPacer } from '../../utilities/pacer';
@@ -60,7 +60,6 @@ export default function useFinish(photo, layer, changed) {
         const receiver = await add({ title, packId, count: faces.length, action });
         if (!receiver) return;
         leave(() => navigation.popTo('PackDetail', { packId: receiver }));
-        dispatch(discardDraft());
     }
 
     return { done, everyFace };

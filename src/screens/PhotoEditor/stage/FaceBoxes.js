@@ -16,10 +16,12 @@ function reachOf([x, y], centres) {
     return Math.min(TOUCH, ...gaps.filter((gap) => gap > 0));
 }
 
-/** Numbered boxes, on the crop made by hand, or on the whole photo once a face has been chosen. */
+/** Boxes lie on the crop made by hand, or on the whole photo once a face has been chosen. */
+export const boxedCrop = (photo, { crop, faceIndex }) =>
+    faceIndex === null ? crop : wholeCrop(photo.size, nearestQuarter(crop.rotation));
+
 export default function FaceBoxes({ photo, layer, faces, chooseFace, size }) {
-    const { crop, faceIndex } = layer;
-    const shown = faceIndex === null ? crop : wholeCrop(photo.size, nearestQuarter(crop.rotation));
+    const shown = boxedCrop(photo, layer);
     const viewport = viewportOf(shown, size);
     const boxes = boxesInCrop(faces.list, shown);
     const centres = boxes.map((box) => viewport.fromCrop(centreOf(box)));
@@ -36,7 +38,7 @@ export default function FaceBoxes({ photo, layer, faces, chooseFace, size }) {
                 onPress={() => chooseFace(index)}
                 style={[look.target, { left: x - width / 2, top: y - height / 2, width, height }]}
             >
-                <View style={[look.box, box, index === faceIndex && look.chosen]}>
+                <View style={[look.box, box, index === layer.faceIndex && look.chosen]}>
                     <FaceNumber index={index} style={look.number} />
                 </View>
             </Tappable>

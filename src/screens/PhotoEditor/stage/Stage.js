@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import Checkerboard from '../../../components/Checkerboard';
+import Backdrop from '../../../components/Backdrop';
 import Label from '../../../components/Label';
 import useMeasuredSize from '../../../components/useMeasuredSize';
 import { wholeCrop } from '../../../photo/geometry';
 import common from '../../../styles/common';
 import palette from '../../../styles/palette';
 import CropFrame from './CropFrame';
-import FaceBoxes from './FaceBoxes';
+import FaceBoxes, { boxedCrop } from './FaceBoxes';
 import LassoPad from './LassoPad';
 import ResultView from './ResultView';
 import SourceView from './SourceView';
@@ -29,9 +29,12 @@ function Tag({ text, busy }) {
 
 /** The square in which the photo is shown and handled. */
 export default function Stage({ comparing, masking, ...bench }) {
-    const { photo, view } = bench;
+    const { photo, layer, view } = bench;
     const [room, onLayout] = useMeasuredSize();
-    const size = Math.floor(Math.min(room.width, room.height)) - 2 * MARGIN;
+    // Faces can be small, so their photo takes all the room, and the square's empty sides overhang.
+    const { w, h } = view === 'boxes' && !comparing ? boxedCrop(photo, layer) : { w: 1, h: 1 };
+    const scale = Math.min((room.width - 2 * MARGIN) / w, (room.height - 2 * MARGIN) / h);
+    const size = Math.floor(scale * Math.max(w, h));
     const Shown = VIEWS[view];
     const isResult = view === 'result' && !comparing;
 
@@ -39,7 +42,7 @@ export default function Stage({ comparing, masking, ...bench }) {
         <View testID="stage" onLayout={onLayout} style={look.room}>
             {size > 0 && (
                 <View style={[look.square, { width: size, height: size }]}>
-                    {isResult && <Checkerboard />}
+                    {isResult && <Backdrop />}
                     {comparing ? (
                         <SourceView
                             photo={photo}
@@ -57,7 +60,13 @@ export default function Stage({ comparing, masking, ...bench }) {
 }
 
 const look = StyleSheet.create({
-    room: { ...common.fill, ...common.centered, minHeight: 160, backgroundColor: palette.ink },
+    room: {
+        ...common.fill,
+        ...common.centered,
+        minHeight: 160,
+        overflow: 'hidden',
+        backgroundColor: palette.ink,
+    },
     square: { position: 'absolute', overflow: 'hidden' },
     tag: {
         ...common.row,

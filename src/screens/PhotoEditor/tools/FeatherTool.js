@@ -1,4 +1,5 @@
 import Label from '../../../components/Label';
+import ChatChoice from './ChatChoice';
 import PixelSlider from './PixelSlider';
 
 export default function FeatherTool({ layer, change }) {
@@ -15,6 +16,7 @@ export default function FeatherTool({ layer, change }) {
                     ? 'The outline stays solid, and fades outward.'
                     : 'The photo’s edge fades into the chat.'}
             </Label>
+            <ChatChoice />
         </>
     );
 }

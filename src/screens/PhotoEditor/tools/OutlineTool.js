@@ -1,4 +1,5 @@
 import ColorField from '../../../components/ColorField';
+import ChatChoice from './ChatChoice';
 import PixelSlider from './PixelSlider';
 
 const FIRST_WIDTH = 10;
@@ -12,6 +13,7 @@ export default function OutlineTool({ layer, change }) {
         <>
             <PixelSlider label="Outline width" field="outlineWidth" layer={layer} change={change} />
             <ColorField label="Outline colour" value={layer.outlineColor} onChange={colorIn} />
+            <ChatChoice />
         </>
     );
 }
