@@ -2,6 +2,8 @@ import { captureDevice, injectFault, restoreDevice } from '../../testing/faults'
 import { expectTidy, makePack, moving, neededFiles, storedPhoto } from '../../testing/library';
 import { freshStore, restartStore, settle, stopStores } from '../../testing/store';
 import files from '../api/files';
+import packPicker from '../api/packPicker';
+import sharing from '../api/sharing';
 import whatsAppModule from '../api/whatsAppModule';
 import whatsAppPublisher from '../api/whatsAppPublisher';
 import { snapshotProblem } from '../pack/whatsApp/validator';
@@ -9,12 +11,15 @@ import { AppError } from '../utilities/errors';
 import { discardDraft, editDraft, flushDraft, openDraft, saveDraft } from './actions/draft';
 import * as packs from './actions/packs';
 import { rememberColor, setBackdrop } from './actions/preferences';
+import { exportPack, importPack, pickPackFile } from './actions/sharing';
 import * as stickers from './actions/stickers';
 import { addToWhatsApp, refreshWhatsApp } from './actions/whatsapp';
 import { selectDraft, selectLibrary, selectPacks, selectPackStickers } from './selectors';
 
 jest.mock('../api/files');
+jest.mock('../api/packPicker');
 jest.mock('../api/renderer');
+jest.mock('../api/sharing');
 
 const NEW_PACK = { newPack: { name: 'Birds', author: '' } };
 
@@ -62,6 +67,11 @@ const ACTIONS = {
         stickers.setStickerEmojis({ stickerId: cats.stickerIds[0], emojis: ['🐈'] }),
     matchStickers: ({ dogs }) =>
         stickers.matchStickers({ stickerIds: dogs.stickerIds, animated: false }),
+    importPack: async ({ dogs }, dispatch) => {
+        await dispatch(exportPack(dogs.id));
+        packPicker.choose(sharing.share.mock.lastCall[0].bytes);
+        return importPack(await dispatch(pickPackFile()));
+    },
     'saveDraft, a new sticker': async ({ cats }, dispatch) => {
         await typed(dispatch, cats.id, null, { text: 'new', photo: await storedPhoto() });
         return saveDraft();

@@ -11,7 +11,7 @@ async function renderDesign(design, write, options) {
     const result = await renderer.render(designOf(design), options);
     throwIfCancelled(options.signal);
     if (result.status !== 'rendered') {
-        throw new AppError('tooHeavy', 'Too heavy — shorten or simplify');
+        throw new AppError('tooHeavy', TOO_HEAVY);
     }
     // Made now, so that reordering or deleting changes the tray without drawing or writing a file.
     const icon = await renderer.trayIcon(result.preview);

@@ -73,8 +73,8 @@ export const discardDraft = () => async (dispatch) => {
 };
 
 /** Where a new sticker goes. If its pack has been deleted, the work is kept in a new one. */
-function homeOf(state, draft) {
-    if (selectPack(state, draft.packId)) return { packId: draft.packId };
+function homeOf(state, to) {
+    if (to.newPack || selectPack(state, to.packId)) return to;
     const { author } = selectPreferences(state);
     return { newPack: { name: selectSuggestedPackName(state), author } };
 }
@@ -105,7 +105,7 @@ const renderAndStore = (draft, to, progress) => (dispatch, getState) => {
             const [rendered] = await renderDesigns([draft.design], write, progress);
             function store(library, draftSlot) {
                 throwIfCancelled(progress?.signal);
-                const saved = placeDraft(library, draft, to ?? homeOf(getState(), draft), rendered);
+                const saved = placeDraft(library, draft, homeOf(getState(), to), rendered);
                 const rest = remainder(saved);
                 if (rest) library.drafts[draftSlot] = rest;
                 else delete library.drafts[draftSlot];
@@ -123,7 +123,7 @@ const save = (draft, to, progress) => async (dispatch, getState) => {
         await dispatch(discardDraft());
         return sticker.packId;
     }
-    if (!sticker) requireRoom(selectLibrary(getState()), to ?? homeOf(getState(), draft), 1);
+    if (!sticker) requireRoom(selectLibrary(getState()), homeOf(getState(), to), 1);
 
     try {
         const packId = await dispatch(renderAndStore(draft, to, progress));
@@ -144,7 +144,7 @@ export const saveDraft = ({ to } = {}, progress) =>
         if (!draft) throw new AppError('noDraft', 'There is nothing to save');
         const { original } = draft;
         if (!savesUnderWay.has(original)) {
-            const saving = dispatch(save(draft, to, progress));
+            const saving = dispatch(save(draft, to ?? { packId: draft.packId }, progress));
             savesUnderWay.set(
                 original,
                 saving.finally(() => savesUnderWay.delete(original)),

@@ -165,7 +165,7 @@ describe('a draft outlives', () => {
         await type({ text: 'kept' }, faces.stickerIds[0], faces.id);
         await store.dispatch(action(faces));
         store = await restartStore();
-        const packId = await store.dispatch(saveDraft());
+        const packId = await store.dispatch(saveDraft({ to: { packId: faces.id } }));
         await expectTidy(store);
         return { name: selectPack(store.getState(), packId).name, texts: textsIn(store, packId) };
     }
