@@ -1,10 +1,24 @@
-import { useEffect, useState } from 'react';
-import { Text } from 'react-native';
-import graphics from './src/api/graphics';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import Root from './src/screens/Root';
+import { openLibrary } from './src/store/actions/library';
+import { createStore } from './src/store/createStore';
+import { TYPEFACE_FILES } from './src/styles/typefaces';
+
+SplashScreen.preventAutoHideAsync();
+
+const store = createStore();
+store.dispatch(openLibrary());
+
 export default function App() {
-    const [s, set] = useState('wait');
+    const [loaded, failure] = useFonts(TYPEFACE_FILES);
+    // Without its typeface the app still works, in the system's.
+    const ready = loaded || Boolean(failure);
+
     useEffect(() => {
-        graphics.load().then((k) => set('skia ' + k.Surface.Make(4, 4).width()));
-    }, []);
-    return <Text>{s}</Text>;
+        if (ready) SplashScreen.hide();
+    }, [ready]);
+
+    return ready ? <Root store={store} /> : null;
 }

@@ -1,6 +1,7 @@
 // Expo's command line, kept from calling Expo's servers.
 process.env.EXPO_OFFLINE ??= '1';
 process.env.EXPO_NO_TELEMETRY ??= '1';
+process.env.EXPO_NO_TYPESCRIPT_SETUP ??= '1';
 if (!process.stdout.isTTY) process.env.EXPO_UNSTABLE_HEADLESS ??= '1';
 
 require('expo/bin/cli');

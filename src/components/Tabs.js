@@ -4,7 +4,7 @@ import palette from '../styles/palette';
 import Label from './Label';
 import Tappable from './Tappable';
 
-/** `tabs` is [{ id, label, icon }]. They share the width, and scroll when they need more. */
+/** `tabs` is [{ id, label, icon? }]. They share the width, and scroll when they need more. */
 export default function Tabs({ tabs, value, onChange }) {
     return (
         <View style={look.bar}>
@@ -24,9 +24,9 @@ export default function Tabs({ tabs, value, onChange }) {
                                 role="tab"
                                 aria-selected={selected}
                                 onPress={() => onChange(id)}
-                                style={[look.tab, selected && look.selected]}
+                                style={[look.tab, Icon && look.tall, selected && look.selected]}
                             >
-                                <Icon size={20} color={color} aria-hidden />
+                                {Icon && <Icon size={20} color={color} aria-hidden />}
                                 <Label kind="caption" color={color} maxFontSizeMultiplier={1.3}>
                                     {label}
                                 </Label>
@@ -47,11 +47,12 @@ const look = StyleSheet.create({
         ...common.centered,
         flexGrow: 1,
         minWidth: 48,
-        minHeight: 52,
+        minHeight: 44,
         paddingHorizontal: 4,
         paddingTop: 3,
         borderBottomWidth: 3,
         borderColor: 'transparent',
     },
+    tall: { minHeight: 52 },
     selected: { borderColor: palette.crimson },
 });

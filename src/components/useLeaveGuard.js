@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
+import { DISCARD_QUESTION } from './feedback/questions';
 import useFeedback from './feedback/useFeedback';
 
 /** Asks before a changed screen is left. Returns `leave(go)`, which navigates without asking. */
@@ -9,16 +10,9 @@ export default function useLeaveGuard(changed) {
     const leaving = useRef(false);
 
     usePreventRemove(changed, async ({ data: { action } }) => {
-        // Only going back is the user's own leaving; the app removes screens once their work is saved.
+        // Other actions are the app's own, and remove a screen once its work is saved.
         const mustAsk = !leaving.current && ['GO_BACK', 'POP'].includes(action.type);
-        if (mustAsk) {
-            const answer = await ask({
-                title: 'Discard your changes?',
-                choices: [{ id: 'discard', label: 'Discard' }, { label: 'Keep editing' }],
-            });
-            if (!answer) return;
-        }
-        navigation.dispatch(action);
+        if (!mustAsk || (await ask(DISCARD_QUESTION))) navigation.dispatch(action);
     });
 
     return (go = () => navigation.goBack()) => {

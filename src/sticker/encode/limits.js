@@ -11,3 +11,5 @@ export const FILE_LIMITS = {
 };
 
 export const FRAME_RATES = { best: 24, lowest: 10 };
+
+export const TOO_HEAVY = 'Too heavy — shorten or simplify';

@@ -1,0 +1,39 @@
+import random from 'lodash/random';
+import { useMemo, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { PACK_LIMITS } from '../../pack/rules';
+import { designsForPhrases, readPhrases } from '../../sticker/phrases';
+import { setDraftPhrases } from '../../store/actions/draft';
+import { selectPackStickers } from '../../store/selectors';
+
+const newSeed = () => random(1e6);
+
+/** Many at once: the phrases typed into the draft, and the designs that they make. */
+export default function useBatch({ packId, phrases: typed, design }) {
+    const dispatch = useDispatch();
+    const held = useSelector((state) => selectPackStickers(state, packId).length);
+    const [vary, setVary] = useState(false);
+    const [seed, setSeed] = useState(newSeed);
+    const room = PACK_LIMITS.maxStickers - held;
+
+    const { phrases, problem } = useMemo(() => readPhrases(typed, room), [typed, room]);
+    const designsOf = (some) => designsForPhrases(some, design, { vary, seed });
+    const [first] = phrases;
+    const sample = useMemo(
+        () => designsForPhrases([first ?? ''], design, { vary, seed })[0],
+        [first, design, vary, seed],
+    );
+
+    return {
+        typed,
+        type: (text) => dispatch(setDraftPhrases(text)),
+        phrases,
+        problem,
+        room,
+        vary,
+        setVary,
+        shuffle: () => setSeed(newSeed()),
+        sample,
+        designs: () => designsOf(phrases),
+    };
+}

@@ -1,0 +1,1 @@
+export const stickerName = (sticker, index) => `Sticker ${index + 1} ${sticker.text}`.trim();
