@@ -2,7 +2,15 @@ import { countOf } from '../utilities/text';
 import { EFFECTS, newAnimation } from './effects/catalogue';
 import { noise } from './effects/curves';
 import { fontsFor } from './fonts/catalogue';
-import { cleanText, isTooLong, newDesign, STICKER_LIMITS, styleOf, textLength } from './record';
+import {
+    cleanText,
+    isTooLong,
+    LINE_BREAKS,
+    newDesign,
+    STICKER_LIMITS,
+    styleOf,
+    textLength,
+} from './record';
 
 // Fill and outline. Each pair has a light and a dark colour, so it reads on any chat.
 const LOOKS = [
@@ -33,7 +41,7 @@ function problemWith(lines, room) {
 /** One phrase for each line that is not blank, and what is wrong with them, if anything. */
 export function readPhrases(pasted, room) {
     const lines = pasted
-        .split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/)
+        .split(LINE_BREAKS)
         .map((line, at) => ({ text: cleanText(line), number: at + 1 }))
         .filter(({ text }) => text);
     return { phrases: lines.map(({ text }) => text), problem: problemWith(lines, room) };

@@ -49,16 +49,19 @@ export const designOf = (sticker) => newDesign(pick(sticker, Object.keys(newDesi
 /** What a new sticker takes from the one before it. */
 export const styleOf = (sticker) => pick(sticker, STYLE_FIELDS);
 
-const LINE_BREAKS = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
-// Controls, direction marks, fillers, and the halves of a broken surrogate pair.
+export const LINE_BREAKS = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/g;
+// A whole surrogate pair, which is kept, or half of a broken one.
+const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
+// Controls, direction marks and fillers.
 const UNSEEN =
-    /[\0-\x08\x0E-\x1F\x7F-\x9F\xAD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u206F\uFEFF\uFFFC\uD800-\uDFFF]/gu;
+    /[\0-\x08\x0E-\x1F\x7F-\x9F\xAD\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u206F\uFEFF\uFFFC]/g;
 const BLANKS = /[\t\xA0\u1680\u2000-\u200A\u202F\u205F\u2800\u3000\u3164]/g;
 const STRAY_JOINERS = /(^| )[\u200C\u200D\uFE00-\uFE0F]+/gm;
 
 /** The text as it is drawn: composed, with plain breaks and spaces, and nothing unseen. */
 export function cleanText(text) {
     return text
+        .replace(SURROGATES, '$1')
         .replace(LINE_BREAKS, '\n')
         .replace(UNSEEN, '')
         .replace(BLANKS, ' ')

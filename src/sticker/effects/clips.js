@@ -32,3 +32,16 @@ export const below = (levelAt) => [
     [1, 2],
     [-1, 2],
 ];
+
+/** Overlays that stripe the letters in each colour in turn, moved on by `shift` whole sets. */
+export function stripes(colors, width, shift, direction, slant) {
+    const period = width * colors.length;
+    const sets = range(-Math.ceil(1.6 / period) - 2, Math.ceil(1.6 / period) + 1);
+    return colors.map((overlay, at) => ({
+        overlay,
+        clip: sets.map((set) => {
+            const start = (set + shift) * period + at * width;
+            return band(start, start + width + 0.01, direction, slant);
+        }),
+    }));
+}

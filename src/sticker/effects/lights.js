@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { band, below, disc } from './clips';
+import { band, below, disc, stripes } from './clips';
 import {
     BLUE,
     colorAt,
@@ -34,19 +34,6 @@ const DOWNWARD = { dx: 0, dy: 1 };
 // How bright the tube is in each step of a cycle: it hums, and stutters twice.
 const NEON_LEVELS = [1, 1, 0.8, 0.8, 1, 1, 0.8, 0, 1, 1, 1, 0, 0, 0.6, 0.8, 1];
 const GLITCHES = [0, 0, 0, 1, 2, 0, 0, 0, 3, 4, 5, 0];
-
-/** Stripes of each colour in turn, moved on by `shift` whole sets. */
-function stripes(colors, width, shift, direction, slant) {
-    const period = width * colors.length;
-    const sets = range(-Math.ceil(1.6 / period) - 2, Math.ceil(1.6 / period) + 1);
-    return colors.map((overlay, at) => ({
-        overlay,
-        clip: sets.map((set) => {
-            const start = (set + shift) * period + at * width;
-            return band(start, start + width + 0.01, direction, slant);
-        }),
-    }));
-}
 
 function glitched(seed, { amount, w }) {
     const split = 0.02 * amount * w;
