@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 import { discardDraft } from '../store/actions/draft';
 import { selectDraft } from '../store/selectors';
@@ -26,11 +26,14 @@ const stateResuming = ({ packId, phrases }) => ({
 export default function Navigator() {
     const store = useStore();
     const [survivor] = useState(() => selectDraft(store.getState()));
+    const wasEditing = useRef(Boolean(survivor));
 
     // Tied to leaving the Editor rather than to its unmounting, which a crash also causes.
     function closeLeftDraft({ routes }) {
         const editing = routes.some(({ name }) => name === 'Editor');
-        if (!editing && selectDraft(store.getState())) store.dispatch(discardDraft());
+        const left = wasEditing.current && !editing;
+        wasEditing.current = editing;
+        if (left && selectDraft(store.getState())) store.dispatch(discardDraft());
     }
 
     return (

@@ -1,6 +1,7 @@
 import sum from 'lodash/sum';
 import times from 'lodash/times';
 import renderer from '../api/renderer';
+import { TOO_HEAVY } from '../sticker/encode/limits';
 import { designOf, designProblem } from '../sticker/record';
 import { AppError, throwIfCancelled } from '../utilities/errors';
 

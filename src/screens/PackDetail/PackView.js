@@ -57,8 +57,7 @@ export default function PackView({ pack }) {
                 <ActionRow actions={packButtons} />
                 {stickers.length === 0 && (
                     <Label color={palette.softInk} style={look.hint}>
-                        No stickers yet. Tap Add sticker and type a phrase, or paste a whole list
-                        with Many at once.
+                        No stickers yet. Add one, or paste a list of phrases with Many at once.
                     </Label>
                 )}
                 {stickers.length > 0 && width > 0 && (
