@@ -1,4 +1,5 @@
 import {
+    getMediaLibraryPermissionsAsync,
     requestCameraPermissionsAsync,
     requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
@@ -13,6 +14,9 @@ const REQUESTS = {
 const permissions = {
     /** Asks for 'library' or 'camera' unless the system already has the user's answer. */
     request: async (kind) => ((await REQUESTS[kind]()).granted ? 'granted' : 'denied'),
+
+    /** Whether the user has already said no to the library. It asks nothing. */
+    isLibraryRefused: async () => (await getMediaLibraryPermissionsAsync()).status === 'denied',
 
     openSettings,
 };

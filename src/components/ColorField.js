@@ -49,6 +49,7 @@ export default function ColorField({ label, value, onChange }) {
                 horizontal
                 showsHorizontalScrollIndicator={false}
                 keyboardShouldPersistTaps="handled"
+                style={common.offTheEdge}
             >
                 <Swatch
                     label="More colours"

@@ -30,14 +30,15 @@ export default function SliderField({ label, value, min, max, step = 1, format, 
                 aria-valuetext={shown}
                 tabIndex={0}
                 onKeyDown={({ key }) => KEY_STEPS[key] && change(value + KEY_STEPS[key] * step)}
-                value={value}
-                minimumValue={min}
-                maximumValue={max}
+                // Counted from the left end, because the slider takes a value of 0 for none at all.
+                value={value - min}
+                minimumValue={0}
+                maximumValue={max - min}
                 step={step}
                 tapToSeek
                 onSlidingStart={() => (gesture.current = {})}
                 onSlidingComplete={() => (gesture.current = null)}
-                onValueChange={change}
+                onValueChange={(offset) => change(min + offset)}
                 minimumTrackTintColor={palette.crimson}
                 maximumTrackTintColor={palette.grey}
                 thumbTintColor={palette.crimson}

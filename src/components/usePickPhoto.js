@@ -9,16 +9,20 @@ const SOURCES = [
     { kind: 'camera', label: 'Camera', needed: 'the camera' },
 ];
 
+export function denialOf(kind) {
+    const { needed } = SOURCES.find((source) => source.kind === kind);
+    return `To make a sticker from a photo, allow access to ${needed} in Settings. Photos stay on this device, and text stickers work without it.`;
+}
+
 /** Each function resolves to `{ sourceUri, width, height }`, or to null if nothing came of it. */
 export default function usePickPhoto() {
     const { showActionSheetWithOptions } = useActionSheet();
     const { ask, attempt, run } = useFeedback();
 
     async function explainDenial(kind) {
-        const { needed } = SOURCES.find((source) => source.kind === kind);
         const answer = await ask({
             title: 'Photo access is off',
-            message: `To make a sticker from a photo, allow access to ${needed} in Settings. Photos stay on this device, and text stickers work without it.`,
+            message: denialOf(kind),
             choices: [{ id: 'settings', label: 'Open Settings' }, { label: 'Not now' }],
         });
         if (answer) await permissions.openSettings();

@@ -12,6 +12,8 @@ const common = StyleSheet.create({
     centeredText: { textAlign: 'center' },
     row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
     panel: { padding: GUTTER, gap: 14 },
+    // A row that scrolls runs off a panel's edge, to show that it goes on.
+    offTheEdge: { marginRight: -GUTTER },
     field: { gap: 6 },
     card: { backgroundColor: palette.white, borderRadius: 10 },
     tile: { borderRadius: 20, overflow: 'hidden' },

@@ -1,9 +1,10 @@
 import { AlphaType, ClipOp, ColorType, Skia } from '@shopify/react-native-skia';
 import once from 'lodash/once';
+import { makeSurface } from '../../photo/skia';
 import { STICKER_SIDE } from '../../sticker/record';
 
 // Skia's own web canvas shows sRGB colours as Display P3, and a page can keep only 16 of them.
-const sharedSurface = once(() => Skia.Surface.Make(STICKER_SIDE, STICKER_SIDE));
+const sharedSurface = once(() => makeSurface(Skia, { width: STICKER_SIDE, height: STICKER_SIDE }));
 const sharedCanvas = once(() => sharedSurface().getCanvas());
 
 /** Draws a sticker-sized picture into a canvas element that is `size` CSS pixels wide. */

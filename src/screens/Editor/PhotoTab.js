@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { StyleSheet, View } from 'react-native';
 import Label from '../../components/Label';
 import PillButton from '../../components/PillButton';
+import LibraryRefusal from './LibraryRefusal';
 import Panel from './Panel';
 import PlacementControls from './PlacementControls';
 
@@ -28,6 +29,7 @@ export default function PhotoTab({ design, scene, change, photos }) {
 
     return (
         <Panel>
+            <LibraryRefusal />
             <View style={look.buttons}>
                 {buttons.map((button) => (
                     <PillButton key={button.label} {...button} style={look.button} />

@@ -29,6 +29,7 @@ export default function FontList({ text, value, onChange }) {
                 initialNumToRender={5}
                 windowSize={3}
                 keyboardShouldPersistTaps="handled"
+                style={common.offTheEdge}
                 showsHorizontalScrollIndicator={false}
                 renderItem={({ item: { id, name, sample } }) => (
                     <FontChip
