@@ -173,9 +173,10 @@ export const LIGHTS = [
                 level + 0.1 * amount * sine(0.8 * u + 2 * way * phase + shift);
             return [
                 PLAIN,
-                { overlay: standOut(CYAN, GREEN), tints: 'all', clip: [below(surface(0, 1))] },
+                { overlay: standOut(CYAN, GREEN), clip: [below(surface(0, 1))] },
                 {
                     overlay: standOut(BLUE, VIOLET),
+                    tints: 'all',
                     clip: [below((u) => 0.14 + surface(0.4, -1)(u))],
                 },
             ];
