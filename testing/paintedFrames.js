@@ -30,6 +30,18 @@ export function paintGlow(Skia, canvas) {
     shader.dispose();
 }
 
+/** Rows that each fade from black to another hue: far more colours than a palette holds. */
+export function paintShades(Skia, canvas) {
+    const paint = Skia.Paint();
+    for (let cell = 0; cell < 64 * 64; cell += 1) {
+        const [x, y] = [cell % 64, Math.floor(cell / 64)];
+        const rgb = [63 - y, y, (y * 5) % 64].map((part) => (part * x) / 63 ** 2);
+        paint.setColor(Float32Array.of(...rgb, 1));
+        canvas.drawRect(Skia.XYWHRect(8 * x, 8 * y, 8, 8), paint);
+    }
+    paint.dispose();
+}
+
 export function recordPainting(Skia, paint, ...details) {
     const recorder = Skia.PictureRecorder();
     paint(Skia, recorder.beginRecording(Skia.XYWHRect(0, 0, 512, 512)), ...details);

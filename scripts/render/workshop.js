@@ -7,10 +7,10 @@ export async function createWorkshop(encoder) {
     const studio = await createNodeStudio();
     const rasterizer = createRasterizer(studio.Skia);
 
-    async function withScene(design, use) {
+    async function withScene(design, task) {
         const scene = await studio.prepare(design);
         try {
-            return await use(scene);
+            return await task(scene);
         } finally {
             scene.dispose();
         }
@@ -21,11 +21,11 @@ export async function createWorkshop(encoder) {
         withScene(design, async (scene) => {
             const drawn = new Map();
             let drawMs = 0;
-            const drawOnce = (use) => (frame) => {
-                const key = `${use} ${frame.timeMs}`;
+            const drawOnce = (method) => (frame) => {
+                const key = `${method} ${frame.timeMs}`;
                 if (!drawn.has(key)) {
                     const start = performance.now();
-                    drawn.set(key, withFrame(scene, frame.timeMs, rasterizer[use]));
+                    drawn.set(key, withFrame(scene, frame.timeMs, rasterizer[method]));
                     drawMs += performance.now() - start;
                 }
                 return drawn.get(key);

@@ -1,22 +1,12 @@
 import fc from 'fast-check';
 import sum from 'lodash/sum';
+import { stillOfSize } from '../../../testing/sizedWebp';
 import { inspectWebp } from './container';
 import { createFitting } from './fitting';
 import { FILE_LIMITS } from './limits';
 import { LOSSY } from './recipes';
 
 const KB = 1024;
-
-/** A 512×512 file with true headers and about `size` bytes. */
-function stillOfSize(size) {
-    const body = 2 * Math.round(size / 2);
-    const file = Buffer.alloc(20 + body);
-    file.write('RIFF....WEBPVP8L');
-    file.writeUInt32LE(12 + body, 4);
-    file.writeUInt32LE(body, 16);
-    file.write('2fffc17f00', 20, 'hex');
-    return file;
-}
 
 function fittingFor(sizeOf, choices = {}) {
     const scene = { animated: true, durationMs: 2000, cycles: 1, loop: true, ...choices };

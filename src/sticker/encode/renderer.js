@@ -26,8 +26,8 @@ function createGate(count) {
     };
 }
 
-/** Records one frame for `use`, and disposes of it afterwards. */
-export const withFrame = (scene, timeMs, use) => scoped((own) => use(own(scene.record(timeMs))));
+/** Records one frame for `read`, and disposes of it afterwards. */
+export const withFrame = (scene, timeMs, read) => scoped((own) => read(own(scene.record(timeMs))));
 
 /**
  * `prepare(design)` makes a scene. `encoder.encode(premultipliedPixels, recipe)` makes a still WebP
@@ -61,11 +61,11 @@ export function createRenderer({ prepare, rasterizer, encoder }) {
         return stills.get(key);
     };
 
-    async function withScene(design, signal, use) {
+    async function withScene(design, signal, task) {
         throwIfCancelled(signal);
         const scene = await prepare(design);
         try {
-            return await use(scene);
+            return await task(scene);
         } finally {
             scene.dispose();
         }

@@ -2,7 +2,13 @@ import sharp from 'sharp';
 import { loadNodeSkia } from '../../../scripts/nodeSkia';
 import { decodeWebp, psnrOf } from '../../../testing/decodeWebp';
 import { createInlineEncoder } from '../../../testing/inlineEncoder';
-import { paintGlow, paintStar, recordPainting, STAR_COLORS } from '../../../testing/paintedFrames';
+import {
+    paintGlow,
+    paintShades,
+    paintStar,
+    recordPainting,
+    STAR_COLORS,
+} from '../../../testing/paintedFrames';
 import { createRasterizer } from './rasterizer';
 import { LOSSY } from './recipes';
 import { createRenderer, withFrame } from './renderer';
@@ -43,6 +49,13 @@ test('flat colours stay exact and crisp, and the preview is frame 0', async () =
     expect(file.quality).toBeGreaterThan(44);
     expect(new Set(new Uint32Array(Uint8Array.from(file.frames[3]).buffer)).size).toBeLessThan(48);
     expect(psnrOf([await sharp(file.preview).raw().toBuffer()], file.drawn)).toBeGreaterThan(60);
+});
+
+test('colours met after the palette has filled, as with shaded emoji, stay true', async () => {
+    const scene = sceneOf(paintShades, { flatColors: STAR_COLORS, poseKey: () => 0 });
+    const lastRows = ([frame]) => [frame.subarray(-64 * 512 * 4)];
+    const { frames, drawn } = await renderAndDecode(scene);
+    expect(psnrOf(lastRows(frames), lastRows(drawn))).toBeGreaterThan(28);
 });
 
 test('a soft edge fades without bands', async () => {

@@ -1,6 +1,8 @@
 // Runs in workers, which have a JIT. Its twin for phones is modules/webp-encoder/c/snap_to_palette.c.
 
 const MOST_COLORS = 256;
+// With each this many colours the tolerances loosen, so that shaded emoji leave room for the rest.
+const CROWD = 64;
 const MEMO_BITS = 12;
 // How far to either side a pixel looks to tell an edge from a smooth area.
 const REACH = 2;
@@ -27,6 +29,7 @@ function contrastAt(pixels, side, at) {
 /**
  * Writes to `snapped` the palette's nearest colour for each premultiplied pixel. A colour with none
  * near enough joins the palette: near enough is strict in smooth areas and loose on edges.
+ * Once the palette is full, a colour far from all of it stays as it is, which costs only bytes.
  */
 export function snapToPalette(pixels, snapped, side, recipe) {
     const smoothLimit = 6 * recipe.smoothTolerance ** 2;
@@ -59,13 +62,13 @@ export function snapToPalette(pixels, snapped, side, recipe) {
             }
         }
         memo[slot + 3] = count;
-        const gap = memo[slot + 2];
-        const joins =
-            gap > smoothLimit &&
-            count < MOST_COLORS &&
-            (gap > edgeLimit || contrastAt(pixels, side, at) <= contrastLimit);
-        if (joins) palette[count++] = color;
-        last = joins ? color : memo[slot + 1];
+        const hasRoom = count < MOST_COLORS;
+        const gap = memo[slot + 2] >> (hasRoom ? count / CROWD : 0);
+        const kept =
+            gap > edgeLimit ||
+            (gap > smoothLimit && hasRoom && contrastAt(pixels, side, at) <= contrastLimit);
+        if (kept && hasRoom) palette[count++] = color;
+        last = kept ? color : memo[slot + 1];
         snapped[at] = last;
     }
 }

@@ -39,7 +39,8 @@ export function createWorkerPool(threads, spawn) {
         while (jobs.length > 0 && (idle.length > 0 || running < threads)) {
             const job = jobs.shift();
             try {
-                (idle.pop() ?? start())(job);
+                // Starting before reusing lets an estimate, one frame at a time, warm them all.
+                (running < threads ? start() : idle.shift())(job);
             } catch (error) {
                 job.reject(error);
             }
