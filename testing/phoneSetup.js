@@ -4,3 +4,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('../src/api/whatsAppModule');
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('../src/api/fontFiles');

@@ -23,7 +23,7 @@ export async function renderApp(store) {
     return running;
 }
 
-export const find = (role, name) => screen.findByRole(role, { name }, { timeout: 20000 });
+export const find = (role, name) => screen.findByRole(role, { name }, { timeout: 8000 });
 
 export async function press(name, role = 'button') {
     fireEvent.press(await find(role, name));
@@ -31,7 +31,7 @@ export async function press(name, role = 'button') {
 }
 
 export async function type(label, text) {
-    fireEvent.changeText(await screen.findByLabelText(label, {}, { timeout: 20000 }), text);
+    fireEvent.changeText(await screen.findByLabelText(label, {}, { timeout: 8000 }), text);
     await idle();
 }
 

@@ -4,5 +4,12 @@ import squares from '../../assets/checkerboard.png';
 
 /** Fills its parent, to show what is transparent. */
 export default function Checkerboard() {
-    return <Image source={squares} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />;
+    return (
+        <Image
+            source={squares}
+            accessibilityLabel=""
+            contentFit="cover"
+            style={StyleSheet.absoluteFill}
+        />
+    );
 }

@@ -23,7 +23,11 @@ export default class CrashGuard extends Component {
         return (
             <Message title="Something went wrong" text={`Your packs are safe. ${error.message}`}>
                 <PillButton label="Try again" onPress={this.retry} />
-                <PillButton label="Back to packs" tone="soft" onPress={this.leave} />
+                <PillButton
+                    label="Discard the draft and go to Packs"
+                    tone="soft"
+                    onPress={this.leave}
+                />
             </Message>
         );
     }

@@ -8,7 +8,7 @@ import Label from './Label';
 export default function Message({ title, text, children }) {
     return (
         <ScrollView contentContainerStyle={look.page}>
-            <Image source={mascot} alt="" style={look.mascot} />
+            <Image source={mascot} accessibilityLabel="" style={look.mascot} />
             <Label kind="title" role="heading" aria-level={2} style={common.centeredText}>
                 {title}
             </Label>

@@ -19,7 +19,7 @@ export default function StoredImage({ name, size, style }) {
     return (
         <Image
             source={uri}
-            alt=""
+            accessibilityLabel=""
             contentFit="contain"
             // Apple's own decoder gets the blending and speed of animated WebP wrong.
             useAppleWebpCodec={false}

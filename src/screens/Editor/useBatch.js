@@ -16,7 +16,12 @@ export default function useBatch({ packId, phrases: typed, design }) {
     const [seed, setSeed] = useState(newSeed);
     const room = PACK_LIMITS.maxStickers - held;
 
-    const { phrases, problem } = useMemo(() => readPhrases(typed, room), [typed, room]);
+    // A list that only this pack lacks room for can still be saved, into a new pack.
+    const { phrases, problem } = useMemo(
+        () => readPhrases(typed, PACK_LIMITS.maxStickers),
+        [typed],
+    );
+    const overflow = useMemo(() => readPhrases(typed, room).problem, [typed, room]);
     const designsOf = (some) => designsForPhrases(some, design, { vary, seed });
     const [first] = phrases;
     const sample = useMemo(
@@ -29,6 +34,7 @@ export default function useBatch({ packId, phrases: typed, design }) {
         type: (text) => dispatch(setDraftPhrases(text)),
         phrases,
         problem,
+        overflow,
         room,
         vary,
         setVary,

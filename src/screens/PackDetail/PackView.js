@@ -22,8 +22,6 @@ import StickerGrid from './StickerGrid';
 import usePackActions from './usePackActions';
 import usePublish from './usePublish';
 
-const MARGIN = 12;
-
 export default function PackView({ pack }) {
     const stickers = useSelector((state) => selectPackStickers(state, pack.id));
     const badge = useSelector((state) => selectWhatsAppBadge(state, pack.id));
@@ -60,11 +58,11 @@ export default function PackView({ pack }) {
                         No stickers yet. Add one, or paste a list of phrases with Many at once.
                     </Label>
                 )}
-                {stickers.length > 0 && width > 0 && (
+                {stickers.length > 0 && (
                     <StickerGrid
                         stickers={stickers}
                         oddIds={readiness.oddIds}
-                        width={width - 2 * MARGIN}
+                        width={width}
                         scrollRef={scrollRef}
                         onOpen={(stickerId) => setSheet({ kind: 'sticker', stickerId })}
                         onReorder={actions.reorder}
@@ -89,6 +87,6 @@ export default function PackView({ pack }) {
 
 const look = StyleSheet.create({
     scroll: { backgroundColor: palette.offWhite },
-    page: { gap: 12, padding: MARGIN },
+    page: { gap: 12, padding: 12 },
     hint: { ...common.centeredText, paddingHorizontal: 24, paddingVertical: 56 },
 });

@@ -6,7 +6,6 @@ const LARGEST_TILE = 170;
 
 export default function StickerGrid({ stickers, oddIds, width, scrollRef, onOpen, onReorder }) {
     const columns = Math.max(3, Math.ceil(width / LARGEST_TILE));
-    const size = (width - GAP * (columns - 1)) / columns;
 
     return (
         <Sortable.Grid
@@ -23,7 +22,6 @@ export default function StickerGrid({ stickers, oddIds, width, scrollRef, onOpen
                 <StickerTile
                     sticker={item}
                     index={index}
-                    size={size}
                     odd={oddIds.includes(item.id)}
                     onPress={() => onOpen(item.id)}
                 />

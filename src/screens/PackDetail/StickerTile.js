@@ -9,7 +9,7 @@ import { stickerName } from './stickerName';
 
 export const DRAG_DELAY_MS = 300;
 
-export default function StickerTile({ sticker, index, size, odd, onPress }) {
+export default function StickerTile({ sticker, index, odd, onPress }) {
     const still = useReducedMotion();
     const kind = sticker.animation ? 'Animated' : 'Still';
     return (
@@ -19,11 +19,11 @@ export default function StickerTile({ sticker, index, size, odd, onPress }) {
             // A press that became a drag must not also open the sticker.
             onLongPress={() => {}}
             delayLongPress={DRAG_DELAY_MS}
-            style={[look.tile, odd && look.odd, { height: size }]}
+            style={[look.tile, odd && look.odd]}
         >
             <StoredImage
                 name={still ? sticker.previewUri : sticker.renderedUri}
-                size={size - 10}
+                size="94%"
                 style={common.untouchable}
             />
             {odd && (
@@ -36,7 +36,7 @@ export default function StickerTile({ sticker, index, size, odd, onPress }) {
 }
 
 const look = StyleSheet.create({
-    tile: { ...common.tile, ...common.centered, backgroundColor: palette.white },
+    tile: { ...common.tile, ...common.centered, aspectRatio: 1, backgroundColor: palette.white },
     odd: { borderWidth: 3, borderColor: palette.crimson },
     tag: {
         position: 'absolute',

@@ -24,7 +24,7 @@ export default function PhrasesTab({ design, change, problem, focused, batch }) 
                 autoFocus={focused}
                 value={batch.typed}
                 onChangeText={batch.type}
-                problem={problem}
+                problem={batch.overflow ?? problem}
                 style={look.input}
             />
             <Label kind="note">
