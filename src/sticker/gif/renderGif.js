@@ -1,6 +1,5 @@
-import { scoped } from '../../photo/skia';
 import { createRasterizer } from '../encode/rasterizer';
-import { STICKER_SIDE } from '../record';
+import { withFrame } from '../encode/renderer';
 import { encodeGif } from './encodeGif';
 
 /** A design as GIF bytes, from the frames that its WebP is made of. */
@@ -11,13 +10,12 @@ export async function renderGif({ Skia, prepare }, design, progress) {
         .map((hex) => Array.from(Skia.Color(hex).slice(0, 3), (part) => Math.round(part * 255)));
 
     const scene = await prepare(design);
-    const surface = Skia.Surface.Make(STICKER_SIDE, STICKER_SIDE);
+    const rasterizer = createRasterizer(Skia);
     try {
-        const rasterizer = createRasterizer(Skia, surface);
-        const draw = (timeMs) => scoped((own) => rasterizer.pixels(own(scene.record(timeMs))));
+        const draw = (timeMs) => withFrame(scene, timeMs, rasterizer.pixels);
         return await encodeGif({ scene, draw, exactColors }, progress);
     } finally {
-        surface.dispose();
+        rasterizer.dispose();
         scene.dispose();
     }
 }

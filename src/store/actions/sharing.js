@@ -4,6 +4,7 @@ import graphics from '../../api/graphics';
 import packPicker from '../../api/packPicker';
 import sharing from '../../api/sharing';
 import { safeFileName } from '../../pack/file/fileName';
+import { invalidPack } from '../../pack/file/format';
 import { readPackFile } from '../../pack/file/readPackFile';
 import { writePackFile } from '../../pack/file/writePackFile';
 import { renderGif } from '../../sticker/gif/renderGif';
@@ -12,6 +13,9 @@ import { requirePack, requireSticker, stickersOf } from '../packRecord';
 import { selectLibrary } from '../selectors';
 import { withFiles } from './library';
 import { addStickers } from './stickers';
+
+// A picture can pass its checksums and still fail in the decoder, which only rendering shows.
+const UNDECODABLE = ['photoUnreadable', 'unreadableImage'];
 
 export const shareGif = (stickerId, progress) => async (dispatch, getState) => {
     const sticker = requireSticker(selectLibrary(getState()), stickerId);
@@ -57,5 +61,8 @@ export const importPack = ({ contents: { name, author, tray, stickers } }, progr
             const to = { newPack: { name, author } };
             return dispatch(addStickers({ to, designs, tray }, progress));
         }
-        return dispatch(withFiles(store));
+        return dispatch(withFiles(store)).catch((error) => {
+            if (!UNDECODABLE.includes(error.code)) throw error;
+            throw invalidPack(`${error.detail ?? ''}\nA picture cannot be opened.`.trim());
+        });
     };
