@@ -1,13 +1,16 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import times from 'lodash/times';
 import { FILTERS } from '../../src/photo/filters';
 import { SHAPES } from '../../src/photo/shapes';
 import { EFFECTS } from '../../src/sticker/effects/catalogue';
 import { FRAME_RATES } from '../../src/sticker/encode/limits';
+import { LOSSY } from '../../src/sticker/encode/recipes';
 import { withFrame } from '../../src/sticker/encode/renderer';
 import { momentsOf } from '../../src/sticker/encode/timeline';
 import { FONTS } from '../../src/sticker/fonts/catalogue';
+import { STICKER_SIDE } from '../../src/sticker/record';
 import { designFrom, readRecords } from './records';
 import { createWasmEncoder } from './wasmEncoder';
 import { createWorkshop } from './workshop';
@@ -38,10 +41,10 @@ const writeFrames = (workshop, design, storedTimes, folder) =>
         const clip = scene.animated ? momentsOf(scene, FRAME_RATES.best) : [{ timeMs: 0 }];
         const sets = { '24fps': clip.map(({ timeMs }) => timeMs), stored: storedTimes };
         const pngs = new Map();
-        for (const [set, times] of Object.entries(sets)) {
+        for (const [set, timesMs] of Object.entries(sets)) {
             await rm(path.join(folder, set), { recursive: true, force: true });
             await mkdir(path.join(folder, set), { recursive: true });
-            for (const [index, timeMs] of times.entries()) {
+            for (const [index, timeMs] of timesMs.entries()) {
                 if (!pngs.has(timeMs)) {
                     pngs.set(timeMs, withFrame(scene, timeMs, workshop.rasterizer.png));
                 }
@@ -77,6 +80,12 @@ function describe({ name, status, bytes, fps, renderMs, error }) {
     return `${name}: ${Math.round(bytes / 1024)} KB, ${fps ? `${fps} fps` : 'still'}, ${renderMs} ms`;
 }
 
+/** Starts every thread, so that the first sticker's time is its own. */
+function warmUp(encoder) {
+    const blank = () => new Uint8Array(4 * STICKER_SIDE ** 2);
+    return Promise.all(times(encoder.threads, () => encoder.encode(blank(), LOSSY.roomy)));
+}
+
 async function main() {
     const flag = { type: 'boolean' };
     const { values, positionals } = parseArgs({
@@ -96,6 +105,7 @@ async function main() {
         : createWasmEncoder();
     try {
         const workshop = await createWorkshop(encoder);
+        await warmUp(encoder);
         const options = { ...values, out, folder: path.dirname(file) };
         const report = [];
         for (const record of records) {
