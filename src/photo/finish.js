@@ -1,13 +1,15 @@
 import clamp from 'lodash/clamp';
 import { filterMatrix } from './filters';
 import { polygonPath } from './geometry';
-import { cornerSlivers } from './polygon';
+import { cornerSlivers, simplified } from './polygon';
 import {
     BLEND,
     drawnImage,
     drawStretched,
     INTERSECT,
+    LINEAR,
     matrixPaint,
+    MIPMAP,
     ROUND_JOIN,
     sizeOf,
     sizeWithin,
@@ -15,7 +17,11 @@ import {
 } from './skia';
 
 const FADE_CELLS = 12;
+// The share of a cell by which a fade may stray from the edge. Fewer points stroke faster.
+const ROUGHNESS = 0.25;
 const SMALLEST_PHOTO = 8;
+
+const dataOf = (polygons) => polygons.map(polygonPath).join('');
 
 /** The result's `size`, and the cut's `box` in it. Only an outline and its fade need room. */
 export function layOut({ outlineWidth, featherRadius }, cut, side) {
@@ -50,10 +56,15 @@ function drawBand(canvas, path, reach, paint) {
  * a feather further. A blur would reach past both ends and dim thin parts, so it is made of bands
  * one cell apart, on a grid so coarse that they merge into a slope when it is enlarged.
  */
-function drawFade(Skia, own, canvas, { path, slivers }, { size, outline, feather }, paint) {
+function drawFade(Skia, own, canvas, polygons, { size, outline, feather }, paint) {
     const cells = clamp(Math.ceil(feather), 2, FADE_CELLS);
     const cell = Math.max(1, feather / cells);
     const grid = { width: Math.ceil(size.width / cell), height: Math.ceil(size.height / cell) };
+    const rough = polygons.map((points) => simplified(points, cell * ROUGHNESS));
+    // Fading inward from a sharp corner would crease it, like a picture frame.
+    const slivers =
+        outline > 0 ? '' : polygons.map((points) => cornerSlivers(points, feather)).join('');
+    const path = own(Skia.Path.MakeFromSVGString(dataOf(rough) + slivers));
     const fade = drawnImage(Skia, grid, (coarse) => {
         const band = own(Skia.Paint());
         band.setBlendMode(BLEND.src);
@@ -63,7 +74,7 @@ function drawFade(Skia, own, canvas, { path, slivers }, { size, outline, feather
             band.setAlphaf(alpha);
             drawBand(coarse, path, outline + (feather * step) / cells, band);
         }
-        if (slivers) coarse.drawPath(slivers, own(Skia.Paint()));
+        if (slivers) coarse.drawPath(own(Skia.Path.MakeFromSVGString(slivers)), own(Skia.Paint()));
     });
     drawStretched(
         canvas,
@@ -73,38 +84,58 @@ function drawFade(Skia, own, canvas, { path, slivers }, { size, outline, feather
     );
 }
 
-function drawOutline(Skia, own, canvas, path, layout, color) {
+function drawOutline(Skia, own, canvas, polygons, layout, color) {
     if (layout.feather > 0) {
         const tint = own(Skia.Paint());
         tint.setColorFilter(own(Skia.ColorFilter.MakeBlend(color, BLEND.srcIn)));
-        drawFade(Skia, own, canvas, { path }, layout, tint);
+        drawFade(Skia, own, canvas, polygons, layout, tint);
     }
+    const path = own(Skia.Path.MakeFromSVGString(dataOf(polygons)));
     const paint = own(Skia.Paint());
     paint.setColor(color);
     canvas.drawPath(path, paint);
     drawBand(canvas, path, layout.outline, paint);
 }
 
-/** The pipeline's second half: draws a cut with its filter, outline and feather, on a clear canvas. */
-export function drawFinished(Skia, own, canvas, { layer, cut, silhouette, layout }) {
-    const pathOf = (data) => data && own(Skia.Path.MakeFromSVGString(data));
-    const polygons = placed(silhouette, cut, layout.box);
-    const edge = polygons.map(polygonPath).join('');
-    const path = pathOf(edge);
-    const outlined = path && layout.outline > 0;
-    const matrix = filterMatrix(layer);
+/**
+ * The pipeline's second half: draws a cut with its filter, outline and feather, on a clear canvas.
+ * `keep(name, key, make)` holds the last image of each name, so that a slider redraws only its own part.
+ */
+export function drawFinished(Skia, own, canvas, { layer, cut, silhouette, layout, keep }) {
+    const { size, box, outline, feather } = layout;
+    const polygons = placed(silhouette, cut, box);
+    const edged = polygons.length > 0;
+    const part = (name, key, draw) => keep(name, [box, ...key], () => drawnImage(Skia, size, draw));
 
-    if (outlined) drawOutline(Skia, own, canvas, path, layout, Skia.Color(layer.outlineColor));
-    canvas.save();
-    if (path) canvas.clipPath(path, INTERSECT, true);
-    drawStretched(canvas, cut, layout.box, matrix && matrixPaint(Skia, own, matrix));
-    canvas.restore();
-    if (path && !outlined) {
+    if (edged && outline > 0) {
+        const color = Skia.Color(layer.outlineColor);
+        const ring = part('outline', [outline, feather, layer.outlineColor], (blank) =>
+            drawOutline(Skia, own, blank, polygons, layout, color),
+        );
+        canvas.drawImageOptions(ring, 0, 0, LINEAR, MIPMAP.none, null);
+    }
+
+    const photo = part('photo', [edged], (blank) => {
+        if (edged)
+            blank.clipPath(own(Skia.Path.MakeFromSVGString(dataOf(polygons))), INTERSECT, true);
+        drawStretched(blank, cut, box);
+    });
+    const matrix = filterMatrix(layer);
+    canvas.drawImageOptions(
+        photo,
+        0,
+        0,
+        LINEAR,
+        MIPMAP.none,
+        matrix && matrixPaint(Skia, own, matrix),
+    );
+
+    if (edged && outline === 0) {
+        const fade = part('fade', [feather], (blank) =>
+            drawFade(Skia, own, blank, polygons, layout, null),
+        );
         const eraser = own(Skia.Paint());
         eraser.setBlendMode(BLEND.dstOut);
-        // Fading straight into a sharp corner would crease it, like a picture frame.
-        const slivers = polygons.map((points) => cornerSlivers(points, layout.feather)).join('');
-        const rounded = { path: pathOf(edge + slivers), slivers: pathOf(slivers) };
-        drawFade(Skia, own, canvas, rounded, layout, eraser);
+        canvas.drawImageOptions(fade, 0, 0, LINEAR, MIPMAP.none, eraser);
     }
 }

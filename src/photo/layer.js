@@ -31,6 +31,3 @@ export function newPhotoLayer({ sourceUri, width, height }) {
         transform: UNMOVED,
     };
 }
-
-export const filesOfLayer = (layer) =>
-    [layer.sourceUri, layer.maskUri, layer.processedUri].filter(Boolean);

@@ -23,10 +23,19 @@ export function createProcessor(Skia) {
             (rough || !last.rough);
         if (!reusable) {
             const image = cutPhoto(Skia, layer, images, rough);
-            last?.image.dispose();
-            last = { image, images, fields, rough, silhouette: null };
+            dispose();
+            last = { image, images, fields, rough, silhouette: null, parts: new Map() };
         }
         return last;
+    }
+
+    function keep(name, key, make) {
+        const kept = last.parts.get(name);
+        if (isEqual(kept?.key, key)) return kept.image;
+        const image = make();
+        kept?.image.dispose();
+        last.parts.set(name, { key, image });
+        return image;
     }
 
     /** The result's `size`, the photo's `box` in it, and `draw(canvas, own)`, to be called now. */
@@ -38,7 +47,7 @@ export function createProcessor(Skia) {
             last.silhouette ??= traceSilhouette(Skia, image, detail);
         }
         const layout = layOut(layer, image, Math.max(1, Math.round(side)));
-        const parts = { layer, cut: image, silhouette: edged ? last.silhouette : [], layout };
+        const parts = { layer, cut: image, silhouette: edged ? last.silhouette : [], layout, keep };
         return { ...layout, draw: (canvas, own) => drawFinished(Skia, own, canvas, parts) };
     }
 
@@ -49,6 +58,7 @@ export function createProcessor(Skia) {
 
     function dispose() {
         last?.image.dispose();
+        last?.parts.forEach(({ image }) => image.dispose());
         last = null;
     }
 

@@ -150,6 +150,7 @@ test('a processor goes back to the source only for a new cut, and gives what a f
     const layer = layerOn(source, { shapeId: 'heart', outlineWidth: 5 });
     processor.plan(layer, images, { rough: true });
     const first = processor.cut(layer, images).image;
+    processor.process({ ...layer, featherRadius: 9, outlineColor: '#000000' }, images, 400);
     const slid = { ...layer, featherRadius: 9, filterId: 'warm' };
     const kept = await pictureOf(processor.process(slid, images, 400));
 

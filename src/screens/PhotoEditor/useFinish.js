@@ -23,6 +23,11 @@ export default function useFinish(photo, layer, changed) {
     const leave = useLeaveGuard(changed);
 
     async function done() {
+        // A fresh file would make an untouched sticker count as edited.
+        if (!changed && layer.processedUri) {
+            leave();
+            return;
+        }
         const stored = await run('Saving photo', () => photo.store(layer), { cancellable: false });
         if (!stored) return;
         dispatch(editDraft({ photo: stored.value }));

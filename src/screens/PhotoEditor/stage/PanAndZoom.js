@@ -12,7 +12,6 @@ import { SMALLEST_CROP } from '../../../photo/manualCrop';
 export default function PanAndZoom({ photo, viewport: { crop, frame }, onCrop }) {
     const zoom = useRef(null);
     const gesture = useRef(null);
-    const reported = useRef(null);
     const report = useRef(null);
 
     const whole = wholeCrop(photo.size, crop.rotation);
@@ -25,8 +24,9 @@ export default function PanAndZoom({ photo, viewport: { crop, frame }, onCrop })
             const [w, h] = [frame.w / shown, frame.h / shown];
             const x = (whole.w - w) / 2 - translateX / shown;
             const y = (whole.h - h) / 2 - translateY / shown;
-            reported.current = keptInside(partOfCrop(whole, { x, y, w, h }), photo.size);
-            onCrop(reported.current, gesture.current);
+            const next = keptInside(partOfCrop(whole, { x, y, w, h }), photo.size);
+            gesture.current.crops.add(next);
+            onCrop(next, gesture.current);
         };
     });
 
@@ -39,12 +39,13 @@ export default function PanAndZoom({ photo, viewport: { crop, frame }, onCrop })
             translateY: (whole.h / 2 - y) * shown,
         };
         const unturned = { rotate: 0, rotateX: 0, rotateY: 0 };
-        zoom.current.setTransformState(
+        zoom.current?.setTransformState(
             { ...translation, ...unturned, scale: shown / unzoomed },
             false,
         );
     }
-    const followOthers = useEffectEvent(() => crop !== reported.current && follow());
+    // A gesture's own crops come back late, when it has already moved on.
+    const followOthers = useEffectEvent(() => gesture.current?.crops.has(crop) || follow());
     useEffect(() => {
         followOthers();
     }, [crop]);
@@ -57,7 +58,10 @@ export default function PanAndZoom({ photo, viewport: { crop, frame }, onCrop })
         },
         [relay],
     );
-    const start = () => (gesture.current = {});
+    const start = () => (gesture.current = { crops: new WeakSet(), held: true });
+    const release = () => gesture.current && (gesture.current.held = false);
+    // CropZoom comes to rest a moment after the release, when the next gesture may have begun.
+    const rest = () => gesture.current?.held || follow();
 
     return (
         <CropZoom
@@ -70,7 +74,9 @@ export default function PanAndZoom({ photo, viewport: { crop, frame }, onCrop })
             onPanStart={start}
             onPinchStart={start}
             onUpdate={onUpdate}
-            onGestureEnd={follow}
+            onPanEnd={release}
+            onPinchEnd={release}
+            onGestureEnd={rest}
         />
     );
 }

@@ -4,7 +4,7 @@ export default function Thumbnail({ uri, size, fit }) {
     return (
         <Image
             source={uri ? { uri } : null}
-            alt=""
+            accessibilityLabel=""
             contentFit={fit}
             cachePolicy="none"
             draggable={false}
