@@ -2,8 +2,8 @@ import { test as base, expect } from '@playwright/test';
 
 /** Every browser test also fails on an uncaught error or a request to another origin. */
 export const test = base.extend({
-    context: async ({ context, baseURL }, run) => {
-        const faults = [];
+    faults: async ({}, run) => run([]),
+    context: async ({ context, baseURL, faults }, run) => {
         context.on('weberror', (event) => faults.push(event.error().message));
         context.on('request', (request) => {
             const url = request.url();

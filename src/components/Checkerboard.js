@@ -9,6 +9,8 @@ export default function Checkerboard() {
             source={squares}
             accessibilityLabel=""
             contentFit="cover"
+            // A browser would drag the picture instead of what is drawn on it.
+            draggable={false}
             style={StyleSheet.absoluteFill}
         />
     );
