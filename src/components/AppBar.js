@@ -1,13 +1,15 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import common from '../styles/common';
+import common, { TOUCH } from '../styles/common';
 import palette from '../styles/palette';
 import BarButton from './BarButton';
 import Label from './Label';
+import useMeasuredSize from './useMeasuredSize';
 
 export default function AppBar({ title, onBack, actions }) {
     const { top } = useSafeAreaInsets();
+    const [actionsSize, measureActions] = useMeasuredSize();
     return (
         <View role="banner" style={[look.bar, { paddingTop: top + 6 }]}>
             <View style={look.side}>
@@ -23,8 +25,10 @@ export default function AppBar({ title, onBack, actions }) {
             >
                 {title}
             </Label>
-            <View style={[look.side, look.end]}>
-                <View style={look.actions}>{actions}</View>
+            <View style={[look.side, look.end, { minWidth: Math.max(TOUCH, actionsSize.width) }]}>
+                <View onLayout={measureActions} style={look.actions}>
+                    {actions}
+                </View>
             </View>
         </View>
     );
@@ -40,7 +44,8 @@ const look = StyleSheet.create({
         borderBottomWidth: 10,
         borderColor: palette.mint,
     },
-    side: { flexGrow: 1, flexBasis: 88, flexShrink: 0, minHeight: 44, flexDirection: 'row' },
+    // Equal sides centre the title; a long one may take all that their buttons leave.
+    side: { flex: 1, minWidth: TOUCH, minHeight: TOUCH, flexDirection: 'row' },
     end: { justifyContent: 'flex-end' },
     actions: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -13,7 +13,7 @@ export default function PackCard({ pack, onPress }) {
     return (
         <Tappable onPress={onPress} style={look.card}>
             <View style={look.words}>
-                <Label kind="heading" numberOfLines={1}>
+                <Label kind="heading" numberOfLines={2}>
                     {pack.name}
                 </Label>
                 <Label kind="note">{countOf(pack.stickerIds.length, 'sticker')}</Label>

@@ -34,9 +34,11 @@ const TABS = [
     { id: 'text', label: 'Text', icon: Type, Content: TextTab },
     { id: 'photo', label: 'Photo', icon: ImageIcon, Content: PhotoTab },
     { id: 'background', label: 'Background', icon: PaintBucket, Content: BackgroundTab },
-    { id: 'animation', label: 'Animation', icon: Sparkles, Content: AnimationTab },
+    { id: 'animation', label: 'Animation', icon: Sparkles, Content: AnimationTab, needs: 410 },
 ];
 const BATCH_TABS = [{ ...TABS[0], Content: PhrasesTab }, ...TABS.slice(2)];
+// The height that a tab needs to be of use: for most, the tabs themselves and one control.
+const LEAST_NEEDED = 170;
 const GHOST_TEXT = 'Hello!';
 
 export default function Workspace({ draft, many, restored }) {
@@ -78,7 +80,7 @@ export default function Workspace({ draft, many, restored }) {
     }
 
     const tabs = many ? BATCH_TABS : TABS;
-    const { Content } = tabs.find(({ id }) => id === tabId);
+    const { Content, needs = LEAST_NEEDED } = tabs.find(({ id }) => id === tabId);
     const title = many ? 'Many at once' : draft.stickerId ? 'Edit sticker' : 'New sticker';
 
     return (
@@ -86,6 +88,7 @@ export default function Workspace({ draft, many, restored }) {
             <View onLayout={measure} style={common.fill}>
                 <Stage
                     {...{ room, history, scene, playing, selected }}
+                    roomBelow={needs}
                     ghost={empty}
                     fixed={many}
                     onSelect={setSelected}

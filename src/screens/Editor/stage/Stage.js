@@ -7,12 +7,10 @@ import Preview from './Preview';
 
 const GUTTER = TOUCH + 12;
 const SMALLEST = 2 * TOUCH;
-// The tabs and the text field, which stay in view above the keyboard.
-const ROOM_BELOW = 170;
 
-/** The preview between its buttons. It shrinks with `room`, so the keyboard never hides it. */
-export default function Stage({ room, history, children, ...preview }) {
-    const fitting = Math.min(room.width - 2 * GUTTER, room.height * 0.4, room.height - ROOM_BELOW);
+/** The preview between its buttons. It shrinks to leave `roomBelow`, so the keyboard never hides it. */
+export default function Stage({ room, roomBelow, history, children, ...preview }) {
+    const fitting = Math.min(room.width - 2 * GUTTER, room.height * 0.4, room.height - roomBelow);
     const size = Math.floor(Math.max(SMALLEST, fitting));
     return (
         <View style={look.stage}>
