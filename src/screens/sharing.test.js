@@ -9,7 +9,6 @@ import { designOf } from '../sticker/record';
 import { selectPacks, selectPackStickers } from '../store/selectors';
 
 jest.mock('../api/files');
-jest.mock('../api/fontFiles');
 jest.mock('../api/packPicker');
 jest.mock('../api/renderer');
 jest.mock('../api/sharing');

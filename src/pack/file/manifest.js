@@ -82,8 +82,8 @@ const sticker = z
         // These describe the exported sticker. An imported one is rendered afresh and gets its own.
         fileBytes: z.int().min(0).optional(),
         status: z.enum(['draft', 'rendered', 'renderFailed']).optional(),
-        createdAt: z.iso.datetime().optional(),
-        updatedAt: z.iso.datetime().optional(),
+        createdAt: z.string().optional(),
+        updatedAt: z.string().optional(),
     })
     .superRefine(obeying(designProblem));
 
@@ -118,8 +118,8 @@ function parseJson(bytes) {
     try {
         // The decoder drops a byte-order mark.
         return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
-    } catch {
-        throw invalidPack(`${MANIFEST_NAME} is not JSON saved as UTF-8.`);
+    } catch (error) {
+        throw invalidPack(`${MANIFEST_NAME} is not JSON saved as UTF-8: ${error.message}`);
     }
 }
 

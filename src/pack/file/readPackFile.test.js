@@ -65,6 +65,11 @@ test.each([
     expect(await read(zipped)).toEqual(await read(FIRST_RELEASE_PACK));
 });
 
+test('dates are not used, so another way of writing them does no harm', async () => {
+    const pack = await changedPack((json) => set(json, 'stickers[0].createdAt', '2027-01-06 9:00'));
+    expect((await read(pack)).stickers).toHaveLength(4);
+});
+
 test('every effect is accepted at both ends of each setting', async () => {
     const endsOf = ({ type, min, max, options }) =>
         ({ number: [min, max], boolean: [false, true] })[type] ?? [
