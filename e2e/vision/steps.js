@@ -3,7 +3,7 @@ import path from 'node:path';
 import { button, createPack, openApp, pickPhoto, tab } from '../support/steps';
 import { expect } from '../support/test';
 
-const { PHOTOS_DIR } = process.env;
+const PHOTOS_DIR = process.env.PHOTOS_DIR;
 
 /** The entries of PHOTOS_DIR's photos.json, each with its `path`; none without that setting. */
 export const REAL_PHOTOS = PHOTOS_DIR
