@@ -1,8 +1,8 @@
 import { useLayoutEffect, useRef } from 'react';
-import paintPicture from './canvas/paintPicture.web';
+import { imageOf, showImage } from './canvas/painting.web';
 
 export default function PictureView({ picture, size }) {
     const element = useRef(null);
-    useLayoutEffect(() => paintPicture(element.current, picture, size), [picture, size]);
+    useLayoutEffect(() => showImage(element.current, imageOf(picture, size)), [picture, size]);
     return <canvas ref={element} style={{ width: size, height: size }} />;
 }

@@ -9,9 +9,10 @@ const FRAMES_PER_TURN = 4;
 
 /**
  * Plays a scene. Its frames are recorded a few at a time and the UI thread picks among them, so
- * playback goes on while JavaScript is busy. `live` moves layers without preparing a new scene.
+ * playback goes on while JavaScript is busy. `live` moves layers without preparing a new scene,
+ * and a `minor` player, one of many, records in shorter turns.
  */
-export default function ScenePlayer({ scene, size, playing, live, fps = 24, leadMs = 0 }) {
+export default function ScenePlayer({ scene, size, playing, live, minor, fps = 24, leadMs = 0 }) {
     const playback = useMemo(() => playbackOf(scene, fps, playing), [scene, fps, playing]);
     const frame = useFrameClock(playback, leadMs);
     const [blank] = useState(() => createPicture(() => {}));
@@ -26,7 +27,7 @@ export default function ScenePlayer({ scene, size, playing, live, fps = 24, lead
         let timer;
 
         function recordFrom(start) {
-            const end = Math.min(count, start + FRAMES_PER_TURN);
+            const end = Math.min(count, start + (minor ? 1 : FRAMES_PER_TURN));
             for (let step = start; step < end; step++) {
                 const index = (first + step) % count;
                 recorded[index] = scene.record(index * frameMs, live);
@@ -37,7 +38,7 @@ export default function ScenePlayer({ scene, size, playing, live, fps = 24, lead
 
         recordFrom(0);
         return () => clearTimeout(timer);
-    }, [scene, live, playback, leadMs, pictures]);
+    }, [scene, live, minor, playback, leadMs, pictures]);
 
     useAnimatedReaction(
         () => pictures.get()[frame.get()],

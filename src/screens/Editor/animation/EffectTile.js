@@ -20,6 +20,7 @@ function EffectSample({ scene, effectId, size, playing, order }) {
             size={size}
             playing={playing && !still}
             fps={TILE_FPS}
+            minor
             leadMs={order * STAGGER_MS}
         />
     );

@@ -1,16 +1,20 @@
 import { AlphaType, ClipOp, ColorType, Skia } from '@shopify/react-native-skia';
+import clamp from 'lodash/clamp';
 import once from 'lodash/once';
 import { makeSurface } from '../../photo/skia';
 import { STICKER_SIDE } from '../../sticker/record';
 
-// Skia's own web canvas shows sRGB colours as Display P3, and a page can keep only 16 of them.
-const sharedSurface = once(() => makeSurface(Skia, { width: STICKER_SIDE, height: STICKER_SIDE }));
-const sharedCanvas = once(() => sharedSurface().getCanvas());
+const DENSEST = 2;
 
-/** Draws a sticker-sized picture into a canvas element that is `size` CSS pixels wide. */
-export default function paintPicture(element, picture, size) {
-    const side = Math.min(STICKER_SIDE, Math.ceil(size * window.devicePixelRatio));
-    if (side <= 0) return;
+// Skia's own web canvas shows sRGB colours as Display P3, and a page can keep only 16 of them.
+const sharedCanvas = once(() =>
+    makeSurface(Skia, { width: STICKER_SIDE, height: STICKER_SIDE }).getCanvas(),
+);
+
+/** The pixels of a sticker-sized picture, for a square that is `size` CSS pixels wide. */
+export function imageOf(picture, size) {
+    const wanted = Math.ceil(size * Math.min(DENSEST, window.devicePixelRatio));
+    const side = clamp(wanted, 1, STICKER_SIDE);
 
     const canvas = sharedCanvas();
     canvas.save();
@@ -26,7 +30,11 @@ export default function paintPicture(element, picture, size) {
         colorType: ColorType.RGBA_8888,
         alphaType: AlphaType.Unpremul,
     });
+    return new ImageData(new Uint8ClampedArray(pixels.buffer), side, side);
+}
+
+export function showImage(element, image) {
+    const side = image.width;
     if (element.width !== side || element.height !== side) element.width = element.height = side;
-    const image = new ImageData(new Uint8ClampedArray(pixels.buffer), side, side);
     element.getContext('2d').putImageData(image, 0, 0);
 }
