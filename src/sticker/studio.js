@@ -37,12 +37,8 @@ export function createStudio({ Skia, readFont, readFile }) {
     async function prepare(design) {
         const text = await textOf(design);
         if (!design.photo) return createScene(tools, design, arrange(text, null));
-        const round =
-            design.photo.shapeId === 'circle' &&
-            !design.photo.lassoPath &&
-            !design.photo.backgroundRemoved;
         return photos.withPhoto(design.photo, ({ size, imageAt }) =>
-            createScene(tools, design, arrange(text, { ...size, round }), imageAt),
+            createScene(tools, design, arrange(text, size), imageAt),
         );
     }
 

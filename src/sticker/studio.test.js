@@ -244,3 +244,13 @@ describe('a scene', () => {
         expect(scene.poseKey(50)).not.toBe(scene.poseKey(60));
     });
 });
+
+test('a round photo spins at full size, while a square one makes room for its corners', async () => {
+    const scaleOf = async (shapeId) => {
+        const photo = { ...BLUE_PHOTO, shapeId };
+        const scene = await sceneFor({ photo, animation: newAnimation('spin') });
+        return scene.layers.photo.transform.scale;
+    };
+    expect(await scaleOf('circle')).toBe(1);
+    expect(await scaleOf('square')).toBeLessThan(0.9);
+});

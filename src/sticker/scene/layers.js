@@ -94,7 +94,6 @@ export function photoLayer({ cx, cy, w, h, round }) {
         cy,
         w,
         h,
-        round,
         pad: 0,
         hull: [centredBox(w - 2 * radius, h - 2 * radius)],
         hullPad: radius,

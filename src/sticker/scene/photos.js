@@ -8,6 +8,7 @@ import { recentCache } from '../../utilities/recentCache';
 import { STAGE } from './canvas';
 
 const OUTLINE_SIDE = 256;
+const SURVEY_SIDE = 128;
 
 /** An image that is disposed of when the last of its holders lets go. */
 function shared(Skia, image) {
@@ -33,6 +34,15 @@ function shared(Skia, image) {
             outline?.dispose();
         },
     };
+}
+
+/** Judged by its pixels, since an imported photo comes cut out already and names no shape. */
+function fitsCircle(Skia, cut) {
+    if (Math.abs(cut.width() - cut.height()) > 1) return false;
+    const radius = cut.width() / 2;
+    return traceSilhouette(Skia, cut, SURVEY_SIDE)
+        .flat()
+        .every(([x, y]) => Math.hypot(x - radius, y - radius) <= 1.01 * radius);
 }
 
 /** Processes photo layers at the size that they are shown, and keeps the last few. */
@@ -76,7 +86,10 @@ export function createPhotos(Skia, readFile) {
         const turn = queue.then(async () => {
             const images = await open(layer);
             const key = JSON.stringify(omit(layer, 'transform', 'processedUri'));
-            const size = sizes(key, () => processor.plan(layer, images, { side: STAGE.w }).size);
+            const size = sizes(key, () => ({
+                ...processor.plan(layer, images, { side: STAGE.w }).size,
+                round: fitsCircle(Skia, processor.cut(layer, images).image),
+            }));
             const imageAt = (side) =>
                 results(key + side, () =>
                     shared(Skia, processor.process(layer, images, side)),
