@@ -1,9 +1,9 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import range from 'lodash/range';
 import sharp from 'sharp';
 import { faceCrop } from '../src/photo/faceCrop';
 import { newPhotoLayer } from '../src/photo/layer';
 import { raiseTo, shownPicture, slider } from './photo/steps';
+import { expectAccessible } from './support/access';
 import { button, tab, tiles } from './support/steps';
 import { expect, test } from './support/test';
 import { faceBoxes, findFaces, openPhoto, REAL_PHOTOS } from './vision/steps';
@@ -45,7 +45,7 @@ test('Acceptance check 5: Group photo', async ({ page }) => {
     await openPhoto(page, GROUP.path);
     await findFaces(page);
     await expect(faceBoxes(page)).toHaveCount(3);
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+    await expectAccessible(page, 'Face boxes');
 
     await button(page, 'Face 2').click();
     await expect(slider(page, 'Padding')).toBeVisible();

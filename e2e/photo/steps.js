@@ -38,7 +38,7 @@ export async function shownPicture(page) {
     const url = await stage(page)
         .locator('canvas')
         .evaluate(async (canvas) => {
-            for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+            for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
             return canvas.toDataURL();
         });
     return readPicture(Buffer.from(url.split(',')[1], 'base64'));

@@ -1,7 +1,8 @@
 import range from 'lodash/range';
 import { loadNodeSkia } from '../../scripts/nodeSkia';
 import { filled, layerOn, readPicture, svgImage } from '../../testing/photoPixels';
-import { processPhoto } from './process';
+import { createProcessor, processPhoto } from './process';
+import { drawnImage } from './skia';
 
 // Globals are slow to reach under Jest, and these run for every pixel.
 const { abs, cos, hypot, max, min, PI, SQRT2 } = Math;
@@ -113,6 +114,21 @@ test('a feather goes round each corner, without a crease', async () => {
         expect(soft.alpha(x, y)).toBeLessThan(soft.alpha(x, MIDDLE) - 30);
     }
     expect(range(9).filter((step) => soft.alpha(step, step) > 0)).toEqual([]);
+});
+
+test('a feather leaves no hairline on a preview of any size', async () => {
+    const source = await svgImage(Skia, filled('white'), 512, 471);
+    const plan = createProcessor(Skia).plan(layerOn(source, { featherRadius: 30 }), { source });
+    for (const side of [271, 273, 300, 378]) {
+        const preview = drawnImage(Skia, { width: side, height: side }, (canvas, own) => {
+            canvas.scale(side / 512, side / 512);
+            canvas.translate(0, 20);
+            plan.draw(canvas, own);
+        });
+        const { alpha } = await readPicture(preview.encodeToBytes());
+        const nearEdge = (y) => abs((y * 512) / side - 255.5) > 233;
+        expect(range(side).filter((y) => nearEdge(y) && alpha(side / 2, y) > 8)).toEqual([]);
+    }
 });
 
 test('with no feather or outline, the photo is the source', async () => {

@@ -120,22 +120,16 @@ export function drawFinished(Skia, own, canvas, { layer, cut, silhouette, layout
             blank.clipPath(own(Skia.Path.MakeFromSVGString(dataOf(polygons))), INTERSECT, true);
         drawStretched(blank, cut, box);
     });
+    // Erased here, pixel for pixel: on a scaled canvas the two would miss by a hairline.
+    const faded = () =>
+        part('faded', [feather], (blank) => {
+            const eraser = own(Skia.Paint());
+            eraser.setBlendMode(BLEND.dstOut);
+            blank.drawImage(photo, 0, 0);
+            drawFade(Skia, own, blank, polygons, layout, eraser);
+        });
     const matrix = filterMatrix(layer);
-    canvas.drawImageOptions(
-        photo,
-        0,
-        0,
-        LINEAR,
-        MIPMAP.none,
-        matrix && matrixPaint(Skia, own, matrix),
-    );
-
-    if (edged && outline === 0) {
-        const fade = part('fade', [feather], (blank) =>
-            drawFade(Skia, own, blank, polygons, layout, null),
-        );
-        const eraser = own(Skia.Paint());
-        eraser.setBlendMode(BLEND.dstOut);
-        canvas.drawImageOptions(fade, 0, 0, LINEAR, MIPMAP.none, eraser);
-    }
+    const grade = matrix && matrixPaint(Skia, own, matrix);
+    const shown = edged && outline === 0 ? faded() : photo;
+    canvas.drawImageOptions(shown, 0, 0, LINEAR, MIPMAP.none, grade);
 }

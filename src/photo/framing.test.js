@@ -205,6 +205,11 @@ describe('mask region', () => {
         });
     });
 
+    test('exists even for an imported crop that misses the photo', () => {
+        const astray = { x: 5000, y: 0, w: 50, h: 50, rotation: 0 };
+        expect(regionServes(maskRegionFor(astray, PHOTO), astray, PHOTO)).toBe(true);
+    });
+
     test('serves a nearby crop, but not one that leaves it or is far smaller', () => {
         const crop = { x: 400, y: 250, w: 100, h: 100, rotation: 0 };
         const region = maskRegionFor(crop, PHOTO);

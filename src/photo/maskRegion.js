@@ -11,13 +11,13 @@ export function maskRegionFor(crop, photo) {
     const reach = (Math.max(crop.w, crop.h) * SURROUNDINGS) / 2;
     const [x, y] = [Math.floor(centreX - reach), Math.floor(centreY - reach)];
     const side = Math.ceil(2 * reach) + 1;
-    return overlapOf({ x, y, w: side, h: side }, photoBox(photo));
+    return overlapOf({ x, y, w: side, h: side }, photoBox(photo)) ?? photoBox(photo);
 }
 
 /** Whether a mask found in `region` will do for `crop`, or must be found again. */
 export function regionServes(region, crop, photo) {
-    const needed = overlapOf(boundsOf(cornersOf(crop)), photoBox(photo));
     const ideal = maskRegionFor(crop, photo);
+    const needed = overlapOf(boundsOf(cornersOf(crop)), photoBox(photo)) ?? ideal;
     const covers = (point) => showsPoint({ ...region, rotation: 0 }, point);
     return (
         cornersOf({ ...needed, rotation: 0 }).every(covers) &&

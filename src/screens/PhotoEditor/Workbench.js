@@ -91,12 +91,12 @@ export default function Workbench({ photo, original }) {
 
 const look = StyleSheet.create({
     // One height for every tool, so that the photo stays put.
-    panel: { flexGrow: 0, height: 180 },
+    panel: { flexGrow: 0, height: 184 },
     controls: {
         flexGrow: 1,
         justifyContent: 'center',
-        gap: 4,
+        gap: 6,
         paddingHorizontal: GUTTER,
-        paddingVertical: 8,
+        paddingVertical: 4,
     },
 });

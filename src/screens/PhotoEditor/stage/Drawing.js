@@ -8,15 +8,15 @@ const SQUARE = { width: STICKER_SIDE, height: STICKER_SIDE };
 
 /**
  * Shows what `draw(canvas, own)` draws on a sticker-sized canvas, again whenever `version` changes.
- * It draws once a frame at most, so a fast drag skips steps instead of falling behind.
+ * It draws after the touches that are waiting, so a fast drag skips steps instead of falling behind.
  */
 export default function Drawing({ draw, version, size }) {
     const [picture, setPicture] = useState(null);
     const redraw = useEffectEvent(() => setPicture(recorded(Skia, SQUARE, draw)));
 
     useEffect(() => {
-        const request = requestAnimationFrame(() => redraw());
-        return () => cancelAnimationFrame(request);
+        const timer = setTimeout(() => redraw());
+        return () => clearTimeout(timer);
     }, [version]);
     useEffect(() => () => picture?.dispose(), [picture]);
 

@@ -21,7 +21,6 @@ export default function Strip({ label, tileWidth, startAt, children }) {
             <ScrollView
                 ref={scroller}
                 horizontal
-                showsHorizontalScrollIndicator={false}
                 onContentSizeChange={place}
                 contentContainerStyle={look.tiles}
             >

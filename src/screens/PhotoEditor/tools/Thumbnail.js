@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 
-export default function Thumbnail({ uri, size, fit }) {
+function Thumbnail({ uri, size, fit }) {
     return (
         <Image
             source={uri ? { uri } : null}
@@ -12,3 +13,6 @@ export default function Thumbnail({ uri, size, fit }) {
         />
     );
 }
+
+// A new `source` object makes the image load again, at every step of a slider.
+export default memo(Thumbnail);
