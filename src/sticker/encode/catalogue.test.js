@@ -1,4 +1,4 @@
-// A quick bound, from two frames an effect. `npm run check:effects` makes the files themselves.
+// A quick bound, from two frames an effect. `npm run bench -- effects` makes the files themselves.
 import { createNodeStudio } from '../../../scripts/nodeStudio';
 import { fittingCases } from '../../../testing/fittingCases';
 import { createInlineEncoder } from '../../../testing/inlineEncoder';
