@@ -1,5 +1,14 @@
 import remove from 'lodash/remove';
-import { addPhrases, button, createPack, openApp, startSticker, tab, tiles } from './support/steps';
+import {
+    addPhrases,
+    button,
+    createPack,
+    openApp,
+    saveSticker,
+    startSticker,
+    tab,
+    tiles,
+} from './support/steps';
 import { expect, test } from './support/test';
 
 const preview = (page) => page.getByRole('img', { name: 'Sticker preview' });
@@ -193,4 +202,15 @@ test('an unexpected error shows a way back, and trying again can work', async ({
     await expect(page.getByRole('textbox', { name: 'Sticker text' })).toBeVisible();
     // CanvasKit also throws its failure where nothing can catch it.
     remove(faults, (fault) => fault.includes('fetching of the wasm failed'));
+});
+
+test('the preview and Save outlive garbage collection', async ({ page }) => {
+    await startSticker(page, 'Before');
+    await page.getByText(/^about \d+ KB/).waitFor();
+    await page.requestGC();
+    await tab(page, 'Animation').click();
+    await button(page, 'Spin').click();
+    await page.requestGC();
+    await expectMoving(preview(page));
+    await saveSticker(page);
 });

@@ -7,16 +7,14 @@ import { STICKER_SIDE } from '../../sticker/record';
 const DENSEST = 2;
 
 // Skia's own web canvas shows sRGB colours as Display P3, and a page can keep only 16 of them.
-const sharedCanvas = once(() =>
-    makeSurface(Skia, { width: STICKER_SIDE, height: STICKER_SIDE }).getCanvas(),
-);
+const sharedSurface = once(() => makeSurface(Skia, { width: STICKER_SIDE, height: STICKER_SIDE }));
 
 /** The pixels of a sticker-sized picture, for a square that is `size` CSS pixels wide. */
 export function imageOf(picture, size) {
     const wanted = Math.ceil(size * Math.min(DENSEST, window.devicePixelRatio));
     const side = clamp(wanted, 1, STICKER_SIDE);
 
-    const canvas = sharedCanvas();
+    const canvas = sharedSurface().getCanvas();
     canvas.save();
     canvas.scale(side / STICKER_SIDE, side / STICKER_SIDE);
     canvas.clipRect(Skia.XYWHRect(0, 0, STICKER_SIDE, STICKER_SIDE), ClipOp.Intersect, false);

@@ -9,9 +9,7 @@ export default function useImport() {
     const { ask, run } = useFeedback();
 
     return async () => {
-        const read = await run('Opening pack file', () => dispatch(pickPackFile()), {
-            cancellable: false,
-        });
+        const read = await run('Opening pack file', (progress) => dispatch(pickPackFile(progress)));
         const picked = read?.value;
         if (!picked) return null;
 
