@@ -15,15 +15,21 @@ export default function useUndoHistory(value, apply) {
         apply(to);
     }
 
+    /** Makes a step that leads back to `earlier`. */
+    function remember(earlier, gesture = null) {
+        setHistory((history) =>
+            gesture && gesture === history.gesture
+                ? history
+                : { past: [...history.past, earlier].slice(-MAX_STEPS), future: [], gesture },
+        );
+    }
+
     return {
+        remember,
         change(changes, gesture = null) {
             const next = { ...value, ...changes };
             if (isEqual(next, value)) return;
-            setHistory((history) =>
-                gesture && gesture === history.gesture
-                    ? history
-                    : { past: [...history.past, value].slice(-MAX_STEPS), future: [], gesture },
-            );
+            remember(value, gesture);
             apply(next);
         },
         canUndo: past.length > 0,

@@ -158,6 +158,19 @@ test('a draft reopens after the app is killed, with the photo that was being pic
     expect(await find('button', 'Edit photo')).toBeOnTheScreen();
 });
 
+test('adding a photo is a step of its own', async () => {
+    const { store } = await openEditor();
+    await type('Sticker text', 'Caption');
+    await press('Photo', 'tab');
+    await press('Library');
+    await press('Done');
+    await find('button', 'Edit photo');
+    await press('Undo');
+    expect(selectDraft(store.getState()).design).toMatchObject({ text: 'Caption', photo: null });
+    await press('Redo');
+    expect(await find('button', 'Edit photo')).toBeOnTheScreen();
+});
+
 describe('Many at once', () => {
     test('makes a sticker of each line that is not blank, varied if asked', async () => {
         const { stickers } = await openEditor([], 'Many at once');
