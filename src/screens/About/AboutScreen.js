@@ -6,7 +6,11 @@ import { FALLBACK_FONTS, FONTS } from '../../sticker/fonts/catalogue';
 import common from '../../styles/common';
 import palette from '../../styles/palette';
 
-const INTERFACE_FONT = { name: 'DM Sans', licence: 'OFL-1.1' };
+const INTERFACE_FONT = {
+    name: 'DM Sans',
+    holder: 'The DM Sans Project Authors',
+    licence: 'OFL-1.1',
+};
 
 const SECTIONS = [
     { title: 'Fonts and emoji', credits: [INTERFACE_FONT, ...FONTS, ...FALLBACK_FONTS] },
