@@ -7,7 +7,7 @@ import { createFitting } from './fitting';
 import { hasSoftEdge } from './softEdge';
 
 // Saving may hold the thread for a slice; an estimate runs beside the preview and yields at once.
-const SAVING_SLICE_MS = 24;
+const SAVING_SLICE_MS = 16;
 const ESTIMATING_SLICE_MS = 2;
 
 /** Runs at most `count` tasks at once, in the order given. */
