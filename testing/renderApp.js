@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import Root from '../src/screens/Root';
 import { createPack } from '../src/store/actions/packs';
 import { addStickers } from '../src/store/actions/stickers';
@@ -7,6 +8,9 @@ import { newDesign } from '../src/sticker/record';
 import { freshStore, settle } from './store';
 
 // For screen tests, which mock src/api/files and src/api/renderer.
+
+// With no native views here, Reanimated would warn about every scroll view that it cannot find.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 /** Lets effects, stored writes and timers of no delay finish. */
 export const idle = () =>

@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 /** Every browser test also fails on an uncaught error or a request to another origin. */
 export const test = base.extend({
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
     faults: async ({}, run) => run([]),
     context: async ({ context, baseURL, faults }, run) => {
         context.on('weberror', (event) => faults.push(event.error().message));

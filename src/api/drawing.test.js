@@ -4,6 +4,7 @@ import { newDesign } from '../sticker/record';
 import drawing from './drawing';
 import fontFiles from './fontFiles';
 
+jest.unmock('./fontFiles');
 jest.mock('./files');
 jest.mock('expo-font', () => ({ loadAsync: jest.fn() }));
 jest.mock('expo-asset', () => ({

@@ -10,6 +10,8 @@ import { flushDraft } from '../store/actions/draft';
 import { selectDraft, selectPackStickers } from '../store/selectors';
 import { AppError } from '../utilities/errors';
 
+jest.mock('../api/backgroundRemover');
+jest.mock('../api/faceDetector');
 jest.mock('../api/files');
 jest.mock('../api/permissions');
 jest.mock('../api/photoPicker');
