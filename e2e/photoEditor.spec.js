@@ -6,7 +6,7 @@ import { button, saveSticker, tab, tiles } from './support/steps';
 import { expect, test } from './support/test';
 import { openPhoto, storedFiles, upload } from './vision/steps';
 
-const TOOLS = ['Faces', 'Shape', 'Crop', 'Outline', 'Feather', 'Filters'];
+const TOOLS = ['Faces', 'Shape crop', 'Manual crop', 'Outline', 'Feather', 'Filters'];
 const [RED, GREEN, BLUE] = ['255,0,0,255', '0,255,0,255', '0,0,255,255'];
 
 test.use({ hasTouch: true });
@@ -26,9 +26,9 @@ async function ovalAreas(page) {
 
 /** Which ovals the result holds. It leaves the Crop tool, and comes back. */
 async function ovalsKept(page) {
-    await tab(page, 'Shape').click();
+    await tab(page, 'Shape crop').click();
     const kept = (await ovalAreas(page)).map((area) => area > 0);
-    await tab(page, 'Crop').click();
+    await tab(page, 'Manual crop').click();
     return kept;
 }
 
@@ -43,7 +43,7 @@ async function dragBy(page, locator, [dx, dy]) {
 test('what is shown is what is saved, and a saved sticker reopens as it was left', async ({
     page,
 }) => {
-    await tab(page, 'Shape').click();
+    await tab(page, 'Shape crop').click();
     await button(page, 'Heart').click();
     await tab(page, 'Outline').click();
     await button(page, 'Blue').click();
@@ -107,7 +107,7 @@ test('one drag of a slider is one step, and holding the eye shows the original',
 });
 
 test('a corner frames the photo, a drag moves it, and each is one step', async ({ page }) => {
-    await tab(page, 'Crop').click();
+    await tab(page, 'Manual crop').click();
     await dragBy(page, slider(page, 'Bottom right corner'), [-215, 0]);
     expect(await ovalsKept(page)).toEqual([true, false, false]);
     await dragBy(page, stage(page), [-170, 0]);
@@ -119,7 +119,7 @@ test('a corner frames the photo, a drag moves it, and each is one step', async (
 });
 
 test('a pinch zooms in one step, and a drag carries on from it', async ({ page, context }) => {
-    await tab(page, 'Crop').click();
+    await tab(page, 'Manual crop').click();
     const [, before] = await ovalAreas(page);
     const [[x, y]] = await pointsOn(stage(page), [[0.5, 0.5]]);
     const browser = await context.newCDPSession(page);
@@ -144,7 +144,7 @@ test('a pinch zooms in one step, and a drag carries on from it', async ({ page, 
 });
 
 test('a lasso keeps what it goes round', async ({ page }) => {
-    await tab(page, 'Crop').click();
+    await tab(page, 'Manual crop').click();
     await button(page, 'Lasso').click();
     const loop = [
         [0.65, 0.35],

@@ -44,7 +44,7 @@ test('Acceptance check 9: Export and import round trip', async ({ page }) => {
     await addPhrases(page, ['Hi 😀', 'Meow', 'Purr']);
     await startSticker(page, 'Look');
     await pickPhoto(page, upload(await texturedPhoto()));
-    await tab(page, 'Shape').click();
+    await tab(page, 'Shape crop').click();
     await page.getByLabel('Heart', { exact: true }).click();
     await button(page, 'Done').click();
     await saveSticker(page);

@@ -25,9 +25,14 @@ export default function Popup({ title, sheet, onDismiss, children }) {
                         onDismiss={onDismiss}
                         overlayAccessibilityLabel="Dismiss"
                         style={sheet ? look.sheetPlace : look.dialogPlace}
-                        contentContainerStyle={sheet ? look.sheet : look.dialog}
+                        contentContainerStyle={look.surface}
                     >
-                        <View role="dialog" aria-modal aria-label={title} style={look.panel}>
+                        <View
+                            role="dialog"
+                            aria-modal
+                            aria-label={title}
+                            style={[look.panel, { width: sheet ? 520 : 400 }]}
+                        >
                             <View style={look.crimsonBand} />
                             <View style={look.mintBand} />
                             <View style={look.head}>
@@ -55,10 +60,15 @@ export default function Popup({ title, sheet, onDismiss, children }) {
 
 const look = StyleSheet.create({
     dialogPlace: { alignItems: 'center', padding: 20 },
-    sheetPlace: { alignItems: 'center', justifyContent: 'flex-end', marginBottom: 0 },
-    dialog: { width: '100%', maxWidth: 400, maxHeight: '100%' },
-    sheet: { width: '100%', maxWidth: 520, maxHeight: '96%' },
-    panel: { flexShrink: 1, backgroundColor: palette.white },
+    sheetPlace: {
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        paddingTop: 24,
+        marginBottom: 0,
+    },
+    // On iOS Paper gives a width to one view and its limits to another within, so the panel has it.
+    surface: { maxWidth: '100%', maxHeight: '100%' },
+    panel: { flexShrink: 1, maxWidth: '100%', backgroundColor: palette.white },
     crimsonBand: { height: 14, backgroundColor: palette.crimson },
     mintBand: { height: 6, backgroundColor: palette.mint },
     head: { ...common.row, minHeight: 52, paddingTop: 8, paddingLeft: GUTTER, paddingRight: 8 },

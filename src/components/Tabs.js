@@ -4,7 +4,10 @@ import palette from '../styles/palette';
 import Label from './Label';
 import Tappable from './Tappable';
 
-/** `tabs` is [{ id, label, icon? }]. They share the width, and scroll when they need more. */
+/**
+ * `tabs` is [{ id, label, name?, icon? }], `name` being a fuller label for screen readers.
+ * They share the width, and scroll when they need more.
+ */
 export default function Tabs({ tabs, value, onChange }) {
     return (
         <View style={look.bar}>
@@ -15,13 +18,14 @@ export default function Tabs({ tabs, value, onChange }) {
                 contentContainerStyle={look.strip}
             >
                 <View role="tablist" style={[look.strip, look.list]}>
-                    {tabs.map(({ id, label, icon: Icon }) => {
+                    {tabs.map(({ id, label, name, icon: Icon }) => {
                         const selected = id === value;
                         const color = selected ? palette.crimsonText : palette.softInk;
                         return (
                             <Tappable
                                 key={id}
                                 role="tab"
+                                aria-label={name}
                                 aria-selected={selected}
                                 onPress={() => onChange(id)}
                                 style={[look.tab, Icon && look.tall, selected && look.selected]}

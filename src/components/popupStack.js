@@ -29,4 +29,9 @@ export function useCoveredPopup() {
 }
 
 /** Props that keep screen readers and the Tab key out of what a pop-up covers. */
-export const coveredProps = (covered) => ({ 'aria-hidden': covered, inert: covered });
+export const coveredProps = (covered) => ({
+    'aria-hidden': covered,
+    inert: covered,
+    // A phone would make this view only while it is hidden, and detach all of its children each time.
+    collapsable: false,
+});

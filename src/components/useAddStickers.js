@@ -1,7 +1,8 @@
 import { useDispatch, useStore } from 'react-redux';
 import { uniqueName } from '../pack/names';
 import { PACK_LIMITS } from '../pack/rules';
-import { selectPack, selectPacks, selectSuggestedPackName } from '../store/selectors';
+import { homeOf } from '../store/actions/draft';
+import { selectPack, selectPacks } from '../store/selectors';
 import { countOf } from '../utilities/text';
 import useFeedback from './feedback/useFeedback';
 
@@ -21,9 +22,7 @@ export default function useAddStickers() {
     /** Where `count` more stickers can go: the pack, a new one if the user agrees, or null. */
     async function findRoom(packId, count) {
         const pack = selectPack(store.getState(), packId);
-        // The pack was deleted in another browser tab, and the work must still go somewhere.
-        if (!pack)
-            return { newPack: { name: selectSuggestedPackName(store.getState()), author: '' } };
+        if (!pack) return homeOf(store.getState(), { packId });
         const { name, stickerIds } = pack;
         const room = PACK_LIMITS.maxStickers - stickerIds.length;
         if (count <= room) return { packId };

@@ -1,4 +1,5 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import permissions from '../api/permissions';
 import photoPicker from '../api/photoPicker';
 import photoStore from '../api/photoStore';
@@ -14,9 +15,10 @@ export function denialOf(kind) {
     return `To make a sticker from a photo, allow access to ${needed} in Settings. Photos stay on this device, and text stickers work without it.`;
 }
 
-/** Each function resolves to `{ sourceUri, width, height }`, or to null if nothing came of it. */
+/** Each function resolves to `{ sourceUri, width, height, justTaken }`, or to null if nothing came of it. */
 export default function usePickPhoto() {
     const { showActionSheetWithOptions } = useActionSheet();
+    const { bottom } = useSafeAreaInsets();
     const { ask, attempt, run } = useFeedback();
 
     async function explainDenial(kind) {
@@ -28,12 +30,12 @@ export default function usePickPhoto() {
         if (answer) await permissions.openSettings();
     }
 
-    async function keep(asset) {
+    async function keep(asset, justTaken) {
         if (!asset) return null;
         const kept = await run('Opening photo', () => photoStore.keep(asset), {
             cancellable: false,
         });
-        return kept?.value ?? null;
+        return kept && { ...kept.value, justTaken };
     }
 
     async function pickFrom(kind) {
@@ -41,7 +43,7 @@ export default function usePickPhoto() {
             if ((await permissions.request(kind)) === 'granted') return photoPicker.pick(kind);
             return explainDenial(kind);
         });
-        return keep(picked?.value);
+        return keep(picked?.value, kind === 'camera');
     }
 
     async function choose() {
@@ -50,6 +52,8 @@ export default function usePickPhoto() {
                 {
                     options: [...SOURCES.map(({ label }) => label), 'Cancel'],
                     cancelButtonIndex: SOURCES.length,
+                    // Android's sheet would put Cancel under the navigation bar.
+                    containerStyle: { paddingBottom: bottom },
                 },
                 resolve,
             ),
@@ -58,7 +62,7 @@ export default function usePickPhoto() {
     }
 
     /** The photo that was being picked when Android killed the app. */
-    const recover = async () => keep((await attempt(photoPicker.recoverPending))?.value);
+    const recover = async () => keep((await attempt(photoPicker.recoverPending))?.value, true);
 
     return { choose, pickFrom, recover };
 }

@@ -160,6 +160,15 @@ test('a draft reopens after the app is killed, with the photo that was being pic
     expect(await find('button', 'Edit photo')).toBeOnTheScreen();
 });
 
+test('a photo that was just taken is not dropped without asking', async () => {
+    await openEditor();
+    await press('Photo', 'tab');
+    await press('Camera');
+    await find('button', 'Done');
+    await press('Back');
+    expect(await find('button', 'Keep editing')).toBeOnTheScreen();
+});
+
 test('adding a photo is a step of its own', async () => {
     const { store } = await openEditor();
     await type('Sticker text', 'Caption');

@@ -3,6 +3,7 @@ import times from 'lodash/times';
 import { find, idle, press, renderApp, renderPack, seedPack, type } from '../../testing/renderApp';
 import { stopStores } from '../../testing/store';
 import whatsAppPublisher from '../api/whatsAppPublisher';
+import { duplicateSticker } from '../store/actions/stickers';
 import { selectPack, selectPacks, selectPackStickers } from '../store/selectors';
 
 jest.mock('../api/files');
@@ -144,6 +145,27 @@ describe('the preview sheet', () => {
         expect(textsIn(store, packId)).toEqual(['one', 'three']);
         await press('Undo');
         expect(textsIn(store, packId)).toEqual(THREE);
+    });
+
+    test('Undo offers a new pack if the pack has filled up again', async () => {
+        const { store } = await renderPack('Cats', THIRTY);
+        await press('Sticker 30 phrase 29');
+        await press('Delete');
+        const [{ id: packId, stickerIds }] = selectPacks(store.getState());
+        await act(() =>
+            store.dispatch(duplicateSticker({ stickerId: stickerIds[0], to: { packId } })),
+        );
+        await press('Undo');
+        await press('Create a new pack');
+        expect(contents(store)['Cats (2)']).toEqual(['phrase 29']);
+    });
+
+    test('blank tags go back to following the text', async () => {
+        const { store, packId } = await renderPack('Cats', ['Hi 🎉']);
+        await press('Sticker 1 Hi 🎉');
+        await type('Emoji tags', '🐱');
+        await type('Emoji tags', '');
+        expect(selectPackStickers(store.getState(), packId)[0].emojis).toEqual(['🎉']);
     });
 
     test('carries a 31st copy over to a new pack', async () => {

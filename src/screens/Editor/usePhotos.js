@@ -11,13 +11,13 @@ export default function usePhotos(restored) {
     const dispatch = useDispatch();
     const picker = usePickPhoto();
 
-    const edit = (layer) => navigation.navigate('PhotoEditor', { layer });
+    const edit = (layer, justTaken) => navigation.navigate('PhotoEditor', { layer, justTaken });
 
     async function editPicked(pick) {
         // Android may kill the app while the picker or the camera is in front.
         await dispatch(flushDraft());
         const photo = await pick();
-        if (photo) edit(newPhotoLayer(photo));
+        if (photo) edit(newPhotoLayer(photo), photo.justTaken);
     }
 
     const resume = useEffectEvent(() => editPicked(picker.recover));

@@ -1,4 +1,4 @@
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import useFeedback from '../../components/feedback/useFeedback';
 import useAddStickers from '../../components/useAddStickers';
 import { shareGif } from '../../store/actions/sharing';
@@ -9,9 +9,11 @@ import {
     settleDelete,
     undoDelete,
 } from '../../store/actions/stickers';
+import { selectPack } from '../../store/selectors';
 
 /** What the preview sheet's buttons do to a sticker of this pack. */
 export default function useStickerActions(packId, showPack) {
+    const store = useStore();
     const dispatch = useDispatch();
     const { attempt, run, toast } = useFeedback();
     const { findRoom, sequelOf } = useAddStickers();
@@ -31,15 +33,14 @@ export default function useStickerActions(packId, showPack) {
             const to = targetId ? await findRoom(targetId, 1) : sequelOf(packId);
             const move = () => dispatch(moveStickers({ stickerIds: [stickerId], to }));
             const done = to && (await attempt(move));
-            if (done && (await toast('Sticker moved', 'Show'))) showPack(done.value);
+            if (done) toast(`Moved to “${selectPack(store.getState(), done.value).name}”`);
         },
 
         async remove(stickerId) {
             const done = await attempt(() => dispatch(deleteSticker(stickerId)));
             if (!done) return;
-            if (await toast('Sticker deleted', 'Undo')) {
-                await attempt(() => dispatch(undoDelete(done.value)));
-            }
+            const to = (await toast('Sticker deleted', 'Undo')) && (await findRoom(packId, 1));
+            if (to) await attempt(() => dispatch(undoDelete(done.value, to)));
             await dispatch(settleDelete(done.value));
         },
     };

@@ -9,7 +9,7 @@ import openPhoto from './openPhoto';
 import Workbench from './Workbench';
 
 export default function PhotoEditorScreen({ route }) {
-    const { layer } = route.params;
+    const { layer, justTaken = false } = route.params;
     const navigation = useNavigation();
     const { attempt } = useFeedback();
     const [photo, setPhoto] = useState(null);
@@ -25,7 +25,7 @@ export default function PhotoEditorScreen({ route }) {
         };
     }, [navigation]);
 
-    if (photo) return <Workbench photo={photo} original={layer} />;
+    if (photo) return <Workbench photo={photo} original={layer} justTaken={justTaken} />;
     return (
         <Screen title="Photo">
             <View style={[common.fill, common.centered]}>

@@ -111,7 +111,7 @@ test('a detector that fails says so, and finding no face leaves the manual tools
 
     await press('Try again');
     expect(screen.getByText('No face found')).toBeOnTheScreen();
-    await press('Crop', 'tab');
+    await press('Manual crop', 'tab');
     await press('16:9');
     await press('Rotate');
     const { layer, picture } = await finish(store);
@@ -136,7 +136,7 @@ test('another face keeps the settings and gets its own mask, and all reopens as 
     await slideTo('Padding', 10);
     await press('Level head');
     await removeBackground();
-    await press('Shape', 'tab');
+    await press('Shape crop', 'tab');
     await press('Star');
     await press('Faces', 'tab');
     await press('Person 3');
@@ -166,7 +166,7 @@ test('another face keeps the settings and gets its own mask, and all reopens as 
 
 test('leaving with changes asks first', async () => {
     const { store } = await openPhotoEditor();
-    await press('Shape', 'tab');
+    await press('Shape crop', 'tab');
     await press('Heart');
     await press('Back');
     await press('Keep editing');
@@ -179,7 +179,7 @@ test('leaving with changes asks first', async () => {
 
 test('on a full disk, Done says so and the edits stay', async () => {
     const { store } = await openPhotoEditor();
-    await press('Shape', 'tab');
+    await press('Shape crop', 'tab');
     await press('Heart');
     jest.spyOn(files, 'write').mockRejectedValueOnce(new AppError('noSpace', 'Not enough storage'));
     await press('Done');
@@ -190,11 +190,22 @@ test('on a full disk, Done says so and the edits stay', async () => {
 
 describe('Sticker for every face', () => {
     async function makeThem() {
-        await press('Shape', 'tab');
+        await press('Shape crop', 'tab');
         await press('Circle');
         await press('Faces', 'tab');
         await press('Sticker for every face');
     }
+
+    test('names a face whose background could not be removed', async () => {
+        await openPhotoEditor();
+        await press('Faces', 'tab');
+        await press('Face 1');
+        await press('Remove background');
+        backgroundRemover.remove.mockResolvedValueOnce(null);
+        await makeThem();
+        expect(await find('heading', "Couldn't find a subject")).toBeOnTheScreen();
+        expect(screen.getByText(/^The background stays behind face \d/)).toBeOnTheScreen();
+    });
 
     test('makes one for each, with the caption and the current settings', async () => {
         const { store, packId } = await openPhotoEditor({ caption: 'Hi' });

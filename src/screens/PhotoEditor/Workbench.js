@@ -27,8 +27,8 @@ import useFinish from './useFinish';
 
 const TOOLS = [
     { id: 'faces', label: 'Faces', icon: ScanFace, Panel: FacesTool },
-    { id: 'shape', label: 'Shape', icon: Shapes, Panel: ShapeTool },
-    { id: 'crop', label: 'Crop', icon: Crop, Panel: CropTool },
+    { id: 'shape', label: 'Shape', name: 'Shape crop', icon: Shapes, Panel: ShapeTool },
+    { id: 'crop', label: 'Crop', name: 'Manual crop', icon: Crop, Panel: CropTool },
     { id: 'outline', label: 'Outline', icon: CircleDot, Panel: OutlineTool },
     { id: 'feather', label: 'Feather', icon: CircleDashed, Panel: FeatherTool },
     { id: 'filters', label: 'Filters', icon: Blend, Panel: FiltersTool },
@@ -41,7 +41,7 @@ function viewOf({ toolId, mode, layer, faces }) {
     return toolId === 'faces' && faces.list.length > 0 && choosing ? 'boxes' : 'result';
 }
 
-export default function Workbench({ photo, original }) {
+export default function Workbench({ photo, original, justTaken }) {
     const [layer, setLayer] = useState(original);
     const history = useUndoHistory(layer, setLayer);
     const [toolId, setToolId] = useState('faces');
@@ -50,7 +50,8 @@ export default function Workbench({ photo, original }) {
     const faces = useFaces(original.sourceUri, original.faceIndex !== null);
     const view = viewOf({ toolId, mode, layer, faces });
     const cutOut = useCutOut(photo, layer, history.change, view === 'result');
-    const finish = useFinish(photo, layer, !isEqual(layer, original));
+    // A photo that was just taken exists nowhere else.
+    const finish = useFinish(photo, layer, justTaken || !isEqual(layer, original));
 
     function openTool(id) {
         setToolId(id);

@@ -2,6 +2,8 @@ import { useEffect, useEffectEvent, useReducer } from 'react';
 import useFeedback from '../../components/feedback/useFeedback';
 import { AppError } from '../../utilities/errors';
 
+export const NO_SUBJECT = "Couldn't find a subject";
+
 const SETTLE_MS = 300;
 
 /** Background removal. While the result is `shown`, the mask follows the crop by itself. */
@@ -19,7 +21,7 @@ export default function useCutOut(photo, layer, change, shown) {
         }
         if (!photo.isCutOut(wanted)) {
             const advice = 'The photo is kept as it was. A shape or the lasso can cut it out.';
-            throw new AppError('noSubject', "Couldn't find a subject", advice);
+            throw new AppError('noSubject', NO_SUBJECT, advice);
         }
     }
 

@@ -9,6 +9,7 @@ import { addStickers } from '../../store/actions/stickers';
 import { selectDraft } from '../../store/selectors';
 import { createPacer } from '../../utilities/pacer';
 import { countOf } from '../../utilities/text';
+import { NO_SUBJECT } from './useCutOut';
 
 // Cutting out the faces is this much of the work, and rendering the stickers the rest.
 const CUTTING_SHARE = 0.5;
@@ -18,7 +19,7 @@ export default function useFinish(photo, layer, changed) {
     const navigation = useNavigation();
     const store = useStore();
     const dispatch = useDispatch();
-    const { run } = useFeedback();
+    const { run, tell } = useFeedback();
     const { add } = useAddStickers();
     const leave = useLeaveGuard(changed);
 
@@ -37,6 +38,7 @@ export default function useFinish(photo, layer, changed) {
     async function layersFor(faces, { onProgress, signal }) {
         const pace = createPacer(signal);
         const layers = [];
+        photo.forgetFailures();
         for (const index of faces.keys()) {
             await pace();
             const cropped = {
@@ -54,8 +56,12 @@ export default function useFinish(photo, layer, changed) {
     /** One sticker per face, each with the draft's caption and animation. They replace the draft. */
     async function everyFace(faces) {
         const { packId, design } = selectDraft(store.getState());
+        let uncut = [];
         const action = (to, progress) => async () => {
             const layers = await layersFor(faces, progress);
+            uncut = layers.flatMap(({ backgroundRemoved }, index) =>
+                layer.backgroundRemoved && !backgroundRemoved ? index + 1 : [],
+            );
             const designs = layers.map((faceLayer) => ({ ...design, photo: faceLayer }));
             const onProgress = (share) =>
                 progress.onProgress(CUTTING_SHARE + (1 - CUTTING_SHARE) * share);
@@ -65,6 +71,9 @@ export default function useFinish(photo, layer, changed) {
         const receiver = await add({ title, packId, count: faces.length, action });
         if (!receiver) return;
         leave(() => navigation.popTo('PackDetail', { packId: receiver }));
+        if (uncut.length > 0) {
+            await tell(NO_SUBJECT, `The background stays behind face ${uncut.join(', ')}.`);
+        }
     }
 
     return { done, everyFace };

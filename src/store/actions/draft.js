@@ -73,7 +73,7 @@ export const discardDraft = () => async (dispatch) => {
 };
 
 /** Where a new sticker goes. If its pack has been deleted, the work is kept in a new one. */
-function homeOf(state, to) {
+export function homeOf(state, to) {
     if (to.newPack || selectPack(state, to.packId)) return to;
     const { author } = selectPreferences(state);
     return { newPack: { name: selectSuggestedPackName(state), author } };

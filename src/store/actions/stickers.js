@@ -88,12 +88,13 @@ export const deleteSticker =
         return dispatch(commit(remove, (ticket) => keeper.undoable.add(ticket.sticker)));
     };
 
+/** `to` is for a sticker whose pack has filled up or gone meanwhile. */
 export const undoDelete =
-    ({ sticker, index, wasTray }) =>
+    ({ sticker, index, wasTray }, to = { packId: sticker.packId }) =>
     (dispatch, getState, { keeper }) => {
         function restore(library) {
             if (packHolding(library, sticker.id)) return;
-            const pack = destination(library, { packId: sticker.packId }, 1);
+            const pack = destination(library, to, 1);
             insertSticker(pack, sticker, index);
             if (wasTray && !pack.trayImageUri) pack.trayStickerId ??= sticker.id;
         }
