@@ -23,7 +23,8 @@ export default function SliderField({ label, value, min, max, step = 1, format, 
                 {label}
             </Label>
             <Slider
-                aria-label={label}
+                // Only React Native's own components translate `aria-label` on a phone.
+                accessibilityLabel={label}
                 aria-valuemin={min}
                 aria-valuemax={max}
                 aria-valuenow={value}

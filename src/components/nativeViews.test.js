@@ -4,6 +4,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import FeedbackProvider from './feedback/FeedbackProvider';
 import Popup from './Popup';
+import SliderField from './SliderField';
 import usePickPhoto from './usePickPhoto';
 
 jest.mock('@expo/react-native-action-sheet', () => ({ useActionSheet: jest.fn() }));
@@ -33,6 +34,11 @@ test('a sheet sizes its own panel, and leaves the surface around it to fit', asy
     render(<Popup sheet title="Sheet" />, { wrapper });
     expect(await screen.findByLabelText('Sheet')).toHaveStyle({ width: 520, maxWidth: '100%' });
     expect(screen.getByTestId('modal-surface')).toHaveStyle({ maxHeight: '100%' });
+});
+
+test('a slider is named by the prop that a native view reads', () => {
+    render(<SliderField label="Size" value={1} min={0} max={2} />);
+    expect(screen.getByLabelText('Size')).toHaveProp('accessibilityLabel', 'Size');
 });
 
 test('the choice of photo source stays above the navigation bar', async () => {

@@ -32,7 +32,8 @@ export default function CornerHandle({ corner, frame, percent, onDrag, onDrop })
         <GestureDetector gesture={pan}>
             <View
                 accessible
-                role="slider"
+                // VoiceOver cannot adjust a view whose `role` is slider.
+                accessibilityRole="adjustable"
                 aria-label={`${bottom ? 'Bottom' : 'Top'} ${right ? 'right' : 'left'} corner`}
                 aria-valuemin={0}
                 aria-valuemax={100}
