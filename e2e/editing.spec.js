@@ -214,3 +214,9 @@ test('the preview and Save outlive garbage collection', async ({ page }) => {
     await expectMoving(preview(page));
     await saveSticker(page);
 });
+
+test('a new sticker is brought into view', async ({ page }) => {
+    await page.setViewportSize({ width: 360, height: 480 });
+    await addPhrases(page, [...'abcdefg']);
+    await expect(button(page, 'Sticker 7 g')).toBeInViewport({ ratio: 1 });
+});

@@ -21,7 +21,12 @@ export default function PackBar({ readiness, resend, onAddSticker, onPublish }) 
     return (
         <View style={look.bar}>
             {need && (
-                <Label kind="note" aria-live="polite" style={common.centeredText}>
+                <Label
+                    kind="note"
+                    aria-live="polite"
+                    maxFontSizeMultiplier={1.3}
+                    style={common.centeredText}
+                >
                     {need}
                 </Label>
             )}

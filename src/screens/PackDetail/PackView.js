@@ -21,6 +21,7 @@ import PackSummary from './PackSummary';
 import StickerGrid from './StickerGrid';
 import usePackActions from './usePackActions';
 import usePublish from './usePublish';
+import useShowNewSticker from './useShowNewSticker';
 
 export default function PackView({ pack }) {
     const stickers = useSelector((state) => selectPackStickers(state, pack.id));
@@ -31,6 +32,7 @@ export default function PackView({ pack }) {
     const [sheet, setSheet] = useState(null);
     const [{ width }, measure] = useMeasuredSize();
     const scrollRef = useAnimatedRef();
+    useShowNewSticker(scrollRef, stickers.length);
 
     const packButtons = [
         { label: 'Many at once', icon: ListPlus, onPress: () => actions.add({ many: true }) },
