@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const esModules = [
     '.*react-native',
     '.*expo',
@@ -34,4 +36,9 @@ const phone = (platform) => ({
     transformIgnorePatterns: [`/node_modules/(?!${esModules.join('|')})`],
 });
 
-module.exports = { projects: [domain, phone('android'), phone('ios')], testTimeout: 120000 };
+module.exports = {
+    projects: [domain, phone('android'), phone('ios')],
+    testTimeout: 120000,
+    // Jest would leave a core idle, which on two doubles the wait.
+    maxWorkers: Math.min(4, availableParallelism()),
+};

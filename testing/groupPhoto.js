@@ -8,7 +8,7 @@ export const GROUP_FACES = [
     { x: 265, y: 100, w: 70, h: 90, roll: 15 },
     { x: 460, y: 160, w: 70, h: 90, roll: -10 },
 ];
-export const FACE_COLORS = ['#FF0000', '#00FF00', '#0000FF'];
+const FACE_COLORS = ['#FF0000', '#00FF00', '#0000FF'];
 
 const pngOf = async (shapes) => {
     const { width, height } = GROUP_SIZE;

@@ -38,7 +38,7 @@ export function holdNextRender() {
 }
 
 /** Found in the JSON, so as not to rely on the store's own idea of what refers to a file. */
-export const fileNamesIn = (value) => [
+const fileNamesIn = (value) => [
     ...new Set(JSON.stringify(value).match(/\b[0-9a-z]{16}\.[a-z]{3,4}\b/g)),
 ];
 

@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 import { newPhotoLayer } from '../src/photo/layer';
+import { createProcessor } from '../src/photo/process';
+import { scoped } from '../src/photo/skia';
 
 export const decodeImage = (Skia, bytes) =>
     Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(new Uint8Array(bytes)));
@@ -40,3 +42,7 @@ export async function readPicture(bytes) {
 
     return { width, height, data, at, packed, alpha, where };
 }
+
+/** A new image whose longer side is `side`, with the outline and feather inside it. */
+export const processPhoto = (Skia, layer, images, side) =>
+    scoped((own) => own(createProcessor(Skia)).process(layer, images, side));

@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import { loadNodeSkia } from '../../scripts/nodeSkia';
-import { filled, layerOn, readPicture, svgImage } from '../../testing/photoPixels';
-import { createProcessor, processPhoto } from './process';
+import { processPhoto, filled, layerOn, readPicture, svgImage } from '../../testing/photoPixels';
+import { createProcessor } from './process';
 import { drawnImage } from './skia';
 
 // Globals are slow to reach under Jest, and these run for every pixel.

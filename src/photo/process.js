@@ -64,7 +64,3 @@ export function createProcessor(Skia) {
 
     return { cut, plan, process, dispose };
 }
-
-/** A new image whose longer side is `side`, with the outline and feather inside it. */
-export const processPhoto = (Skia, layer, images, side) =>
-    scoped((own) => own(createProcessor(Skia)).process(layer, images, side));

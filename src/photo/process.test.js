@@ -1,9 +1,16 @@
 import sharp from 'sharp';
 import { loadNodeSkia } from '../../scripts/nodeSkia';
-import { decodeImage, filled, layerOn, readPicture, svgImage } from '../../testing/photoPixels';
+import {
+    processPhoto,
+    decodeImage,
+    filled,
+    layerOn,
+    readPicture,
+    svgImage,
+} from '../../testing/photoPixels';
 import { FILTERS } from './filters';
 import { wholeCrop } from './geometry';
-import { createProcessor, processPhoto } from './process';
+import { createProcessor } from './process';
 import { redactForExport } from './redact';
 import { photoLayerSchema } from './schema';
 import { SHAPES } from './shapes';
