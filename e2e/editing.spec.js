@@ -220,3 +220,17 @@ test('a new sticker is brought into view', async ({ page }) => {
     await addPhrases(page, [...'abcdefg']);
     await expect(button(page, 'Sticker 7 g')).toBeInViewport({ ratio: 1 });
 });
+
+test('closing a pop-up or a screen starts no navigation that could cancel a reload', async ({
+    page,
+}) => {
+    await page.evaluate(() => addEventListener('popstate', () => (window.navigated = true)));
+    await button(page, 'Rename').click();
+    await button(page, 'Close').click();
+    await button(page, 'Back').click();
+    await page.waitForTimeout(500);
+    expect(await page.evaluate(() => window.navigated)).toBeUndefined();
+
+    await page.goBack();
+    await expect(page).toHaveURL('about:blank');
+});

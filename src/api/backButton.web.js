@@ -1,35 +1,34 @@
-import debounce from 'lodash/debounce';
-
-// The history holds one entry per claim, so the browser's Back acts as Android's does.
+// The history holds at least one entry per claim, so the browser's Back acts as Android's does.
+// Spare entries stay, because stepping back over them would cancel a reload that is under way.
 const claims = [];
-let rewinding = false;
 
 const historyDepth = () => window.history.state?.depth ?? 0;
+let depth = historyDepth();
 
-const matchHistory = debounce(() => {
-    if (rewinding) return;
-    for (let depth = historyDepth() + 1; depth <= claims.length; depth++) {
-        window.history.pushState({ depth }, '');
-    }
-    rewinding = historyDepth() > claims.length;
-    if (rewinding) window.history.go(claims.length - historyDepth());
-});
+function fillHistory() {
+    while (depth < claims.length) window.history.pushState({ depth: ++depth }, '');
+}
 
 window.addEventListener('popstate', () => {
-    if (!rewinding && historyDepth() < claims.length) claims.at(-1).onBack();
-    rewinding = false;
-    matchHistory();
+    const wentBack = historyDepth() < depth;
+    depth = historyDepth();
+    if (!wentBack) return;
+    if (claims.length === 0) {
+        window.history.back();
+        return;
+    }
+    claims.at(-1).onBack();
+    // A claim that has not been given up by then needs its entry again.
+    setTimeout(fillHistory, 100);
 });
-matchHistory();
 
 const backButton = {
     claim: (onBack) => {
         const claim = { onBack };
         claims.push(claim);
-        matchHistory();
+        fillHistory();
         return () => {
             claims.splice(claims.indexOf(claim), 1);
-            matchHistory();
         };
     },
 };
