@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { DISCARD_QUESTION } from './feedback/questions';
 import useFeedback from './feedback/useFeedback';
 
-/** Asks before a changed screen is left. Returns `leave(go)`, which navigates without asking. */
+/** Asks before a changed screen is left. Returns `leave()`, which goes back without asking. */
 export default function useLeaveGuard(changed) {
     const navigation = useNavigation();
     const { ask } = useFeedback();
@@ -15,8 +15,8 @@ export default function useLeaveGuard(changed) {
         if (!mustAsk || (await ask(DISCARD_QUESTION))) navigation.dispatch(action);
     });
 
-    return (go = () => navigation.goBack()) => {
+    return () => {
         leaving.current = true;
-        go();
+        navigation.goBack();
     };
 }

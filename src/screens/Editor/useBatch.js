@@ -22,7 +22,6 @@ export default function useBatch({ packId, phrases: typed, design }) {
         [typed],
     );
     const overflow = useMemo(() => readPhrases(typed, room).problem, [typed, room]);
-    const designsOf = (some) => designsForPhrases(some, design, { vary, seed });
     const [first] = phrases;
     const sample = useMemo(
         () => designsForPhrases([first ?? ''], design, { vary, seed })[0],
@@ -40,6 +39,6 @@ export default function useBatch({ packId, phrases: typed, design }) {
         setVary,
         shuffle: () => setSeed(newSeed()),
         sample,
-        designs: () => designsOf(phrases),
+        designs: () => designsForPhrases(phrases, design, { vary, seed }),
     };
 }

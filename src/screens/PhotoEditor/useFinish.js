@@ -70,7 +70,7 @@ export default function useFinish(photo, layer, changed) {
         const title = `Making ${countOf(faces.length, 'sticker')}`;
         const receiver = await add({ title, packId, count: faces.length, action });
         if (!receiver) return;
-        leave(() => navigation.popTo('PackDetail', { packId: receiver }));
+        navigation.popTo('PackDetail', { packId: receiver });
         if (uncut.length > 0) {
             await tell(NO_SUBJECT, `The background stays behind face ${uncut.join(', ')}.`);
         }
